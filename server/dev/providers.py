@@ -1,0 +1,21 @@
+"""The fake providers, shared by the development server and the tests."""
+
+from dataclasses import dataclass
+
+from dev.fakes.clock import FakeClock
+from dev.fakes.messages import FakeMessageSender
+from pinpost.config import Settings
+from pinpost.providers.container import Providers
+
+
+@dataclass(frozen=True)
+class FakeProviders(Providers):
+    clock: FakeClock
+    sms_sender: FakeMessageSender
+
+
+def create_fake_providers(settings: Settings, clock: FakeClock) -> FakeProviders:
+    return FakeProviders(
+        clock=clock,
+        sms_sender=FakeMessageSender(),
+    )

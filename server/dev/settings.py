@@ -1,0 +1,20 @@
+"""Settings for a developer's machine."""
+
+import os
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from pinpost.config import Settings
+
+API_PORT = int(os.environ.get("API_PORT", "8000"))
+
+
+class DevSettings(Settings):
+    database_url: str = "postgresql://localhost/pinpost"
+    secret_key: SecretStr = SecretStr("development-only-key-0123456789abcdef")
+    public_url: str = f"http://localhost:{API_PORT}"
+    media_directory: Path = Path(__file__).parent.parent / ".media"
+    # POST /dev/clock can advance the clock by years.
+    session_lifetime_days: int = 36_500
+    code_requests_per_client_per_hour: int = 1_000_000

@@ -1,0 +1,23 @@
+from pinpost.auth.codes import consume_code, consume_code_request_limits, issue_code
+from pinpost.auth.schemas import SignInResult
+from pinpost.auth.sessions import create_session_token
+from pinpost.drops.delivery import link_waiting_drops
+from pinpost.runtime import Context, Runtime
+from pinpost.users.service import get_or_create_user
+
+
+async def send_sign_in_code(runtime: Runtime, phone: str, client_address: str) -> None:
+    """Send the code directly: an outbox row would store it in plain text."""
+    async with runtime.begin_transaction() as context:
+        code = await issue_code(context, phone)
+        await consume_code_request_limits(context, phone, client_address)
+    text = f"Your Pinpost code is {code}. It works for 10 minutes. Never share it."
+    await runtime.providers.sms_sender.send_sms(phone, text)
+
+
+async def verify_sign_in_code(context: Context, phone: str, code: str) -> SignInResult:
+    await consume_code(context, phone, code)
+    user = await get_or_create_user(context, phone)
+    await link_waiting_drops(context, user.id, phone)
+    token = create_session_token(context, user.id)
+    return SignInResult(token=token, user_id=user.id, is_new_user=not user.display_name)

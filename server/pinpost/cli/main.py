@@ -1,0 +1,19 @@
+"""The `pinpost` operator command."""
+
+import typer
+
+from pinpost.cli.runner import get_runtime
+from pinpost.database import migrate_database
+
+app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.callback()
+def describe_commands() -> None:
+    """Operate a Pinpost server. Reads the same environment variables as the server."""
+
+
+@app.command("migrate")
+def migrate_schema(command_context: typer.Context) -> None:
+    """Upgrade the database to the newest schema."""
+    migrate_database(get_runtime(command_context).settings.database_url)

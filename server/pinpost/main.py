@@ -1,0 +1,21 @@
+"""The production entry point: `uvicorn --factory pinpost.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from pinpost.app import create_app
+from pinpost.config import Settings, load_settings
+from pinpost.providers.clock import SystemClock
+from pinpost.providers.container import Providers
+from pinpost.providers.sms import HttpSmsSender, SmsSettings
+
+
+def create_production_providers(settings: Settings) -> Providers:
+    return Providers(
+        clock=SystemClock(),
+        sms_sender=HttpSmsSender(load_settings(SmsSettings)),
+    )
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(Settings)
+    return create_app(settings, create_production_providers(settings))

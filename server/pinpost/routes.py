@@ -1,0 +1,13 @@
+"""The routers that make up the API."""
+
+from pinpost.account.router import router as account_router
+from pinpost.auth.router import router as auth_router
+from pinpost.drops.router import router as drops_router
+from pinpost.health.router import router as health_router
+
+ROUTERS = [
+    account_router,
+    auth_router,
+    drops_router,
+    health_router,
+]

@@ -1,0 +1,45 @@
+"""Periodic jobs. Every worker runs every job, so each job must be safe to run concurrently."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from pinpost.auth.codes import delete_stale_codes
+from pinpost.auth.sessions import delete_expired_sessions
+from pinpost.drops.jobs import deliver_due_drops, expire_due_drops
+from pinpost.notifications.outbox import deliver_due_messages
+from pinpost.rate_limits import delete_expired_rate_limit_events
+from pinpost.runtime import Runtime
+
+Job = Callable[[Runtime], Awaitable[None]]
+
+# Jobs that enqueue work precede the jobs that process it; run_all_jobs relies on this order.
+JOB_INTERVALS: dict[Job, timedelta] = {
+    deliver_due_drops: timedelta(seconds=15),
+    expire_due_drops: timedelta(minutes=1),
+    deliver_due_messages: timedelta(seconds=1),
+    delete_stale_codes: timedelta(hours=1),
+    delete_expired_sessions: timedelta(hours=1),
+    delete_expired_rate_limit_events: timedelta(hours=1),
+}
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[runtime],
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+        )
+    return scheduler
+
+
+async def run_all_jobs(runtime: Runtime) -> None:
+    for job in JOB_INTERVALS:
+        await job(runtime)

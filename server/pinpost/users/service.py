@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from pinpost.runtime import Context
+from pinpost.users.models import User
+
+
+async def lock_user(context: Context, user_id: UUID) -> User:
+    """Lock and reload the user. FOR NO KEY UPDATE leaves foreign key checks unblocked."""
+    return await context.session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_address(context: Context, address: str) -> None:
+    """Serialize delivery to `address` with its verification, so that neither misses the other."""
+    await context.session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(address, 0)))
+    )
+
+
+async def find_user_by_address(context: Context, address: str) -> User | None:
+    """Return the user whose phone number or verified e-mail address is `address`."""
+    return await context.session.scalar(
+        select(User).where((User.phone == address) | (User.email == address))
+    )
+
+
+async def get_or_create_user(context: Context, phone: str) -> User:
+    await context.session.execute(
+        insert(User).values(phone=phone, created_at=context.now).on_conflict_do_nothing()
+    )
+    return (await context.session.scalars(select(User).where(User.phone == phone))).one()

@@ -1,0 +1,8 @@
+"""Print the OpenAPI document."""
+
+import json
+
+from pinpost.app import create_api
+
+if __name__ == "__main__":
+    print(json.dumps(create_api().openapi(), indent=2))

@@ -1,0 +1,108 @@
+from datetime import UTC, datetime
+
+import httpx
+import psycopg
+import pytest
+
+from dev.app import create_dev_app
+from dev.databases import create_temporary_database
+from dev.fakes.clock import FakeClock
+from dev.providers import create_fake_providers
+from dev.settings import DevSettings
+from dev.users import create_funded_user
+from pinpost.auth.sessions import create_session_token
+from pinpost.database import Base, migrate_database
+from pinpost.users.models import KycStatus
+from tests.support.clients import BASE_URL, UserClient
+from tests.support.places import create_place
+
+START_TIME = datetime(2027, 3, 10, 15, 30, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database(DevSettings().database_url) as url:
+        migrate_database(url)
+        with psycopg.connect(url) as connection:
+            name = connection.info.dbname
+            connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    """Settings with an empty database. Tests commit for real, so that they can race."""
+    with psycopg.connect(database_url) as connection:
+        tables = reversed(Base.metadata.sorted_tables)
+        connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
+    return DevSettings(
+        database_url=database_url, media_directory=tmp_path / "media", public_url=BASE_URL
+    )
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(frozen_at=START_TIME)
+
+
+@pytest.fixture
+def providers(settings, clock):
+    return create_fake_providers(settings, clock)
+
+
+@pytest.fixture
+async def app(settings, providers):
+    app = create_dev_app(settings, providers)
+    yield app
+    await app.state.runtime.engine.dispose()
+
+
+@pytest.fixture
+def runtime(app):
+    return app.state.runtime
+
+
+@pytest.fixture
+def client(app):
+    """A client without a bearer token."""
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=BASE_URL)
+
+
+@pytest.fixture
+def create_user(app, runtime):
+    async def create_user_client(
+        display_name="Alex Kim", *, balance_cents=0, kyc_status=KycStatus.NONE, phone=None
+    ):
+        async with runtime.begin_transaction() as context:
+            user = await create_funded_user(
+                context,
+                display_name=display_name,
+                balance_cents=balance_cents,
+                kyc_status=kyc_status,
+                phone=phone,
+            )
+            token = create_session_token(context, user.id)
+        return UserClient(app, user, token)
+
+    return create_user_client
+
+
+@pytest.fixture
+async def place(runtime):
+    return await create_place(runtime)
+
+
+@pytest.fixture
+async def sender(create_user, place):
+    """A verified user with a balance of 100.00."""
+    return await create_user("Sam Rivera", balance_cents=10_000, kyc_status=KycStatus.VERIFIED)
+
+
+@pytest.fixture
+async def recipient(create_user):
+    return await create_user("Maya Rossi")
+
+
+@pytest.fixture
+async def stranger(create_user):
+    return await create_user("Noor Haddad")
