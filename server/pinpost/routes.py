@@ -2,12 +2,14 @@
 
 from pinpost.account.router import router as account_router
 from pinpost.auth.router import router as auth_router
+from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
 
 ROUTERS = [
     account_router,
     auth_router,
+    contacts_router,
     drops_router,
     health_router,
 ]
