@@ -6,6 +6,7 @@ from typing import TypeVar
 
 import typer
 
+from pinpost.cli.output import print_message
 from pinpost.config import Settings, load_settings
 from pinpost.errors import ApiError
 from pinpost.main import create_production_providers
@@ -37,7 +38,7 @@ def run_with_runtime(
     try:
         return asyncio.run(run_operation())
     except ApiError as error:
-        typer.echo(f"Error: {error.message}", err=True)
+        print_message(f"Error: {error.message}", stderr=True)
         raise typer.Exit(1) from None
 
 

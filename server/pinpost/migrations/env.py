@@ -5,7 +5,7 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import pinpost.app  # noqa: F401  (imports every model)
+import pinpost.cli.main  # noqa: F401  (imports every model)
 from pinpost.database import Base, build_psycopg_url
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
