@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from pinpost.config import Settings
@@ -12,6 +13,7 @@ from pinpost.providers.container import Providers
 from pinpost.routes import ROUTERS
 from pinpost.runtime import Runtime
 from pinpost.scheduler import create_scheduler
+from pinpost.web.pages import STATIC_DIRECTORY
 
 
 @asynccontextmanager
@@ -39,6 +41,7 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app
 
 
