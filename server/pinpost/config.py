@@ -27,6 +27,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr
     public_url: str
     media_directory: Path
+    mbtiles_path: Path = Path(__file__).parent / "data" / "map.mbtiles"
 
     session_lifetime_days: int = 180
     code_requests_per_client_per_hour: int = 30

@@ -5,6 +5,7 @@ from pinpost.auth.router import router as auth_router
 from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
+from pinpost.tiles.router import router as tiles_router
 
 ROUTERS = [
     account_router,
@@ -12,4 +13,5 @@ ROUTERS = [
     contacts_router,
     drops_router,
     health_router,
+    tiles_router,
 ]
