@@ -5,6 +5,7 @@ from pinpost.auth.router import router as auth_router
 from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
+from pinpost.redemption.router import router as redemption_router
 from pinpost.tiles.router import router as tiles_router
 
 ROUTERS = [
@@ -13,5 +14,6 @@ ROUTERS = [
     contacts_router,
     drops_router,
     health_router,
+    redemption_router,
     tiles_router,
 ]

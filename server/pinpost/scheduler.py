@@ -7,7 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from pinpost.auth.codes import delete_stale_codes
 from pinpost.auth.sessions import delete_expired_sessions
-from pinpost.drops.jobs import deliver_due_drops, expire_due_drops
+from pinpost.drops.jobs import deliver_due_drops, expire_due_drops, send_expiry_reminders
 from pinpost.notifications.outbox import deliver_due_messages
 from pinpost.rate_limits import delete_expired_rate_limit_events
 from pinpost.runtime import Runtime
@@ -18,6 +18,7 @@ Job = Callable[[Runtime], Awaitable[None]]
 JOB_INTERVALS: dict[Job, timedelta] = {
     deliver_due_drops: timedelta(seconds=15),
     expire_due_drops: timedelta(minutes=1),
+    send_expiry_reminders: timedelta(minutes=10),
     deliver_due_messages: timedelta(seconds=1),
     delete_stale_codes: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),

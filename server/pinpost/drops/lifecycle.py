@@ -7,7 +7,9 @@ from pinpost.drops.events import publish_change_to_participants, publish_change_
 from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.queries import lock_drop
 from pinpost.drops.schemas import DropRole
-from pinpost.drops.status import REDEEMABLE_STATUSES, change_status
+from pinpost.drops.status import REDEEMABLE_STATUSES, change_status, require_status
+from pinpost.notifications.models import NotificationEvent
+from pinpost.notifications.service import enqueue_notification
 from pinpost.places.models import PlaceCategory
 from pinpost.runtime import Context
 from pinpost.wallet.gifts import pay_out_gift, refund_gift
@@ -26,6 +28,7 @@ async def open_drop(context: Context, recipient_id: UUID, drop_id: UUID) -> Drop
         change_status(drop, DropStatus.OPENED)
         if drop.gift.place.category is PlaceCategory.CHARITY:
             await redeem_drop(context, drop, place_share_cents=drop.gift.amount_cents)
+        await enqueue_notification(context, drop.sender_id, drop, NotificationEvent.OPENED)
     await publish_change_to_participants(context, drop)
     return drop
 
@@ -44,6 +47,7 @@ async def cancel_drop(context: Context, sender_id: UUID, drop_id: UUID) -> Drop:
 async def expire_drop(context: Context, drop: Drop) -> None:
     change_status(drop, DropStatus.EXPIRED)
     await _refund_sender(context, drop)
+    await enqueue_notification(context, drop.sender_id, drop, NotificationEvent.REFUNDED)
 
 
 async def redeem_drop(context: Context, drop: Drop, *, place_share_cents: int) -> None:
@@ -51,8 +55,7 @@ async def redeem_drop(context: Context, drop: Drop, *, place_share_cents: int) -
 
     The sender gets no event, because its timing would reveal where the recipient is.
     """
-    if is_due_to_expire(context, drop):
-        raise InvalidDropStatusError(f"drop_id={drop.id} has expired", status=DropStatus.EXPIRED)
+    require_redeemable(context, drop)
     change_status(drop, DropStatus.REDEEMED)
     drop.redeemed_at = context.now
     shares = {
@@ -63,6 +66,12 @@ async def redeem_drop(context: Context, drop: Drop, *, place_share_cents: int) -
         if share_cents:
             await pay_out_gift(context, drop.id, payee, share_cents)
     await publish_change_to_recipient(context, drop)
+
+
+def require_redeemable(context: Context, drop: Drop) -> None:
+    require_status(drop, *REDEEMABLE_STATUSES)
+    if is_due_to_expire(context, drop):
+        raise InvalidDropStatusError(f"drop_id={drop.id} has expired", status=DropStatus.EXPIRED)
 
 
 def is_due_to_expire(context: Context, drop: Drop) -> bool:

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from pinpost.database import Base
 from pinpost.drops.errors import DropIncompleteError
 from pinpost.media.models import Media
-from pinpost.places.models import Place
+from pinpost.places.models import Place, PlaceCategory
 from pinpost.users.models import User
 
 
@@ -110,6 +110,7 @@ class Drop(Base):
     redeemed_at: Mapped[datetime | None]
     refunded_at: Mapped[datetime | None]
     expires_at: Mapped[datetime | None]
+    reminded_at: Mapped[datetime | None]
 
     sender: Mapped[User] = relationship(foreign_keys=[sender_id], lazy="raise")
     place: Mapped[Place | None] = relationship(foreign_keys=[place_id], lazy="raise")
@@ -126,3 +127,8 @@ class Drop(Base):
         if recipient_address is None or place is None or self.amount_cents is None:
             raise DropIncompleteError(f"drop_id={self.id} lacks a recipient, place or amount")
         return Gift(recipient_address, place, self.amount_cents)
+
+    @property
+    def is_donated(self) -> bool:
+        is_redeemed = self.status is DropStatus.REDEEMED
+        return is_redeemed and self.gift.place.category is PlaceCategory.CHARITY

@@ -5,9 +5,16 @@ from fastapi import APIRouter, Query
 
 from pinpost.auth.dependencies import CurrentUser
 from pinpost.dependencies import ContextDependency
-from pinpost.drops import drafts, lifecycle, queries, sending, views
+from pinpost.drops import drafts, lifecycle, queries, scheduling, sending, views
 from pinpost.drops.models import DropStatus
-from pinpost.drops.schemas import DraftUpdate, DropDetail, DropRole, DropSummary, SendRequest
+from pinpost.drops.schemas import (
+    DraftUpdate,
+    DropDetail,
+    DropRole,
+    DropSummary,
+    RescheduleRequest,
+    SendRequest,
+)
 from pinpost.pagination import ItemList, PageRequestDependency
 
 router = APIRouter(prefix="/drops", tags=["drops"])
@@ -19,7 +26,7 @@ async def list_drops(
     user: CurrentUser,
     page_request: PageRequestDependency,
     role: DropRole,
-    status: Annotated[list[DropStatus] | None, Query()] = None,
+    status: Annotated[list[DropStatus] | None, Query(max_length=len(DropStatus))] = None,
 ) -> ItemList[DropSummary]:
     return await views.list_drops(context, user.id, role, status, page_request)
 
@@ -48,6 +55,22 @@ async def send_drop(
     context: ContextDependency, user: CurrentUser, drop_id: UUID, body: SendRequest
 ) -> DropDetail:
     drop = await sending.send_drop(context, user.id, drop_id, body.revision)
+    return await views.build_drop_detail(context, drop, user.id)
+
+
+@router.post("/{drop_id}/reschedule")
+async def reschedule_drop(
+    context: ContextDependency, user: CurrentUser, drop_id: UUID, body: RescheduleRequest
+) -> DropDetail:
+    drop = await scheduling.reschedule_drop(context, user.id, drop_id, body)
+    return await views.build_drop_detail(context, drop, user.id)
+
+
+@router.post("/{drop_id}/deliver")
+async def deliver_drop_now(
+    context: ContextDependency, user: CurrentUser, drop_id: UUID
+) -> DropDetail:
+    drop = await scheduling.deliver_drop_now(context, user.id, drop_id)
     return await views.build_drop_detail(context, drop, user.id)
 
 

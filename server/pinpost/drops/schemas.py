@@ -27,7 +27,7 @@ def validate_time_zone(name: str) -> str:
 
 AmountCents = Annotated[int, Field(strict=True, ge=MIN_AMOUNT_CENTS, le=MAX_AMOUNT_CENTS)]
 Revision = Annotated[int, Field(strict=True, ge=0)]
-TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
+TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)]
 DeliveryTime = Annotated[
     AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
 ]
@@ -70,6 +70,11 @@ class SendRequest(RequestSchema):
     revision: Revision = Field(description="The revision that the sender reviewed.")
 
 
+class RescheduleRequest(RequestSchema):
+    deliver_at: DeliveryTime
+    deliver_time_zone: TimeZoneName
+
+
 class DropSummary(Schema):
     id: UUID
     role: DropRole
@@ -93,7 +98,7 @@ class DropSummary(Schema):
     deliver_time_zone: str | None
     sent_at: datetime | None
     opened_at: datetime | None
-    moved_at: datetime | None
+    moved_at: datetime | None = Field(description="For the sender, truncated to the UTC date.")
     redeemed_at: datetime | None = Field(description="For the sender, truncated to the UTC date.")
     refunded_at: datetime | None
     expires_at: datetime | None
@@ -103,5 +108,14 @@ class DropDetail(DropSummary):
     pages: list[CardPage] = Field(description="For the recipient, empty until opened.")
     media: list[MediaPublic]
     redeem_code: str | None = Field(description="For the recipient only, once opened.")
+    redeem_url: str | None = Field(
+        description="The content of the QR code. Set with redeemCode, at partner venues only."
+    )
+    wallet_credit_cents: int | None = Field(
+        description="For the recipient only, once redeemed: the part that went to their wallet."
+    )
+    is_donation_paid: bool | None = Field(
+        description="Whether the charity has been paid. Null unless the Drop was donated."
+    )
     invite_status: MessageStatus | None = Field(description="For the sender only.")
     invite_url: str
