@@ -6,6 +6,7 @@ from dev.fakes.clock import FakeClock
 from dev.fakes.messages import FakeMessageSender
 from pinpost.config import Settings
 from pinpost.providers.container import Providers
+from pinpost.providers.storage import DiskMediaStorage
 
 
 @dataclass(frozen=True)
@@ -17,5 +18,6 @@ class FakeProviders(Providers):
 def create_fake_providers(settings: Settings, clock: FakeClock) -> FakeProviders:
     return FakeProviders(
         clock=clock,
+        media_storage=DiskMediaStorage(settings.media_directory),
         sms_sender=FakeMessageSender(),
     )

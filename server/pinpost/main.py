@@ -7,11 +7,13 @@ from pinpost.config import Settings, load_settings
 from pinpost.providers.clock import SystemClock
 from pinpost.providers.container import Providers
 from pinpost.providers.sms import HttpSmsSender, SmsSettings
+from pinpost.providers.storage import DiskMediaStorage
 
 
 def create_production_providers(settings: Settings) -> Providers:
     return Providers(
         clock=SystemClock(),
+        media_storage=DiskMediaStorage(settings.media_directory),
         sms_sender=HttpSmsSender(load_settings(SmsSettings)),
     )
 

@@ -5,7 +5,10 @@ from pinpost.auth.router import router as auth_router
 from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
+from pinpost.media.router import router as media_router
+from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
+from pinpost.replies.router import router as replies_router
 from pinpost.tiles.router import router as tiles_router
 
 ROUTERS = [
@@ -14,6 +17,9 @@ ROUTERS = [
     contacts_router,
     drops_router,
     health_router,
+    media_router,
+    realtime_router,
     redemption_router,
+    replies_router,
     tiles_router,
 ]

@@ -8,6 +8,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from pinpost.auth.codes import delete_stale_codes
 from pinpost.auth.sessions import delete_expired_sessions
 from pinpost.drops.jobs import deliver_due_drops, expire_due_drops, send_expiry_reminders
+from pinpost.media.cleanup import delete_abandoned_media, delete_enqueued_files
 from pinpost.notifications.outbox import deliver_due_messages
 from pinpost.rate_limits import delete_expired_rate_limit_events
 from pinpost.runtime import Runtime
@@ -20,6 +21,8 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     expire_due_drops: timedelta(minutes=1),
     send_expiry_reminders: timedelta(minutes=10),
     deliver_due_messages: timedelta(seconds=1),
+    delete_abandoned_media: timedelta(hours=1),
+    delete_enqueued_files: timedelta(seconds=5),
     delete_stale_codes: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
     delete_expired_rate_limit_events: timedelta(hours=1),

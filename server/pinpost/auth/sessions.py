@@ -9,6 +9,7 @@ from sqlalchemy import delete, select
 from pinpost.auth.models import AuthSession
 from pinpost.config import Settings
 from pinpost.errors import UnauthorizedError
+from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context, Runtime
 from pinpost.users.models import User
 
@@ -43,7 +44,11 @@ async def get_session_user(context: Context, session_id: UUID) -> User:
 
 
 async def revoke_session(context: Context, session_id: UUID) -> None:
-    await context.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+    user_id = await context.session.scalar(
+        delete(AuthSession).where(AuthSession.id == session_id).returning(AuthSession.user_id)
+    )
+    if user_id:
+        await publish_event(context, user_id, EventType.SESSION_REVOKED)
 
 
 async def delete_expired_sessions(runtime: Runtime) -> None:

@@ -11,6 +11,7 @@ from pinpost.drops.models import Drop, DropStatus, Page
 from pinpost.drops.queries import lock_drop
 from pinpost.drops.schemas import DraftContent, DraftUpdate, DropRole
 from pinpost.drops.status import require_status
+from pinpost.media.cleanup import delete_unreferenced_media
 from pinpost.media.models import MediaKind
 from pinpost.media.service import get_owned_media
 from pinpost.places.service import get_visible_place
@@ -40,7 +41,9 @@ async def save_draft(context: Context, sender_id: UUID, drop_id: UUID, update: D
 async def delete_draft(context: Context, sender_id: UUID, drop_id: UUID) -> None:
     drop = await lock_drop(context, sender_id, drop_id, DropRole.SENDER)
     require_status(drop, DropStatus.DRAFT)
+    media_ids = [media.id for media in drop.media]
     await context.session.delete(drop)
+    await delete_unreferenced_media(context, sender_id, media_ids)
 
 
 def require_revision(drop: Drop, expected_revision: int) -> None:
@@ -75,7 +78,10 @@ async def _replace_content(context: Context, drop: Drop, content: DraftContent) 
         for block in page.blocks
         if block.media_id
     ]
-    drop.media = await get_owned_media(context, drop.sender_id, media_references)
+    referenced_media = await get_owned_media(context, drop.sender_id, media_references)
+    for removed_media in set(drop.media) - set(referenced_media):
+        removed_media.last_used_at = context.now
+    drop.media = referenced_media
     drop.place = (
         await get_visible_place(context, drop.sender_id, content.place_id)
         if content.place_id

@@ -1,0 +1,110 @@
+"""The thread of an opened Drop."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
+
+from pinpost.drops.errors import MediaNotReadyError
+from pinpost.drops.models import Drop
+from pinpost.drops.queries import build_visibility_filter, require_drop
+from pinpost.errors import ConflictError
+from pinpost.media.models import Media, MediaKind, UploadState
+from pinpost.media.service import get_owned_media
+from pinpost.pagination import ItemList, PageRequest, fetch_page
+from pinpost.realtime.events import EventType, publish_event
+from pinpost.replies.errors import DropNotOpenedError
+from pinpost.replies.models import Reply
+from pinpost.replies.schemas import ReplyCreate, ReplyPublic
+from pinpost.runtime import Context
+
+
+async def list_replies(
+    context: Context, user_id: UUID, drop_id: UUID, page_request: PageRequest
+) -> ItemList[ReplyPublic]:
+    await _get_opened_drop(context, user_id, drop_id)
+    return await fetch_page(
+        context.session,
+        select(Reply).options(joinedload(Reply.media)).where(Reply.drop_id == drop_id),
+        page_request,
+        sort_columns=(Reply.created_at, Reply.id),
+        build_item=ReplyPublic.model_validate,
+    )
+
+
+async def create_reply(
+    context: Context, author_id: UUID, drop_id: UUID, content: ReplyCreate
+) -> Reply:
+    """Add a reply. Repeating `content.id` returns the stored reply and has no further effect."""
+    drop = await _get_opened_drop(context, author_id, drop_id, for_update=True)
+    stored_reply = await context.session.get(Reply, content.id, options=[joinedload(Reply.media)])
+    if stored_reply:
+        if (stored_reply.drop_id, stored_reply.author_id) != (drop_id, author_id):
+            raise ConflictError(f"id={content.id} belongs to another reply")
+        return stored_reply
+
+    reply = Reply(
+        id=content.id,
+        drop_id=drop_id,
+        author_id=author_id,
+        kind=content.kind,
+        text=content.text,
+        media=await _get_finished_media(context, author_id, content),
+        created_at=await _get_next_reply_time(context, drop_id),
+    )
+    context.session.add(reply)
+    if author_id == drop.sender_id:
+        drop.recipient_unread_count += 1
+    else:
+        drop.sender_unread_count += 1
+    await context.session.flush()
+
+    for user_id in filter(None, (drop.sender_id, drop.recipient_user_id)):
+        await publish_event(context, user_id, EventType.REPLY_CREATED, drop_id)
+    return reply
+
+
+async def mark_replies_read(context: Context, user_id: UUID, drop_id: UUID) -> None:
+    drop = await _get_opened_drop(context, user_id, drop_id, for_update=True)
+    if user_id == drop.sender_id:
+        drop.sender_unread_count = 0
+    else:
+        drop.recipient_unread_count = 0
+    if context.session.is_modified(drop):
+        await publish_event(context, user_id, EventType.DROP_CHANGED, drop_id)
+
+
+async def _get_opened_drop(
+    context: Context, user_id: UUID, drop_id: UUID, *, for_update: bool = False
+) -> Drop:
+    """Return a participant's Drop without its relationships."""
+    statement = select(Drop).where(Drop.id == drop_id, build_visibility_filter(user_id))
+    if for_update:
+        statement = statement.with_for_update()
+    drop = require_drop(await context.session.scalar(statement), drop_id)
+    if drop.opened_at is None:
+        raise DropNotOpenedError(f"drop_id={drop_id} has no thread until it is opened")
+    return drop
+
+
+async def _get_finished_media(
+    context: Context, author_id: UUID, content: ReplyCreate
+) -> Media | None:
+    if content.media_id is None:
+        return None
+    reference = (content.media_id, MediaKind(content.kind))
+    [media] = await get_owned_media(context, author_id, [reference])
+    if media.upload_state is not UploadState.DONE:
+        raise MediaNotReadyError(f"media_id={media.id} has upload_state={media.upload_state}")
+    return media
+
+
+async def _get_next_reply_time(context: Context, drop_id: UUID) -> datetime:
+    """Return a time after every stored reply, so that order survives clock skew between workers."""
+    latest_time = await context.session.scalar(
+        select(func.max(Reply.created_at)).where(Reply.drop_id == drop_id)
+    )
+    if latest_time is None:
+        return context.now
+    return max(context.now, latest_time + timedelta(microseconds=1))
