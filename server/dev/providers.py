@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from dev.fakes.clock import FakeClock
+from dev.fakes.identity_verifier import FakeIdentityVerifier
 from dev.fakes.messages import FakeMessageSender
 from pinpost.config import Settings
 from pinpost.providers.container import Providers
@@ -18,6 +19,7 @@ class FakeProviders(Providers):
 def create_fake_providers(settings: Settings, clock: FakeClock) -> FakeProviders:
     return FakeProviders(
         clock=clock,
+        identity_verifier=FakeIdentityVerifier(clock),
         media_storage=DiskMediaStorage(settings.media_directory),
         sms_sender=FakeMessageSender(),
     )

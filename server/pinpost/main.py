@@ -6,6 +6,7 @@ from pinpost.app import create_app
 from pinpost.config import Settings, load_settings
 from pinpost.providers.clock import SystemClock
 from pinpost.providers.container import Providers
+from pinpost.providers.identity_verifier import ManualIdentityVerifier
 from pinpost.providers.sms import HttpSmsSender, SmsSettings
 from pinpost.providers.storage import DiskMediaStorage
 
@@ -13,6 +14,7 @@ from pinpost.providers.storage import DiskMediaStorage
 def create_production_providers(settings: Settings) -> Providers:
     return Providers(
         clock=SystemClock(),
+        identity_verifier=ManualIdentityVerifier(),
         media_storage=DiskMediaStorage(settings.media_directory),
         sms_sender=HttpSmsSender(load_settings(SmsSettings)),
     )

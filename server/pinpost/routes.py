@@ -5,6 +5,7 @@ from pinpost.auth.router import router as auth_router
 from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
+from pinpost.identity.router import router as identity_router
 from pinpost.media.router import router as media_router
 from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
@@ -17,6 +18,7 @@ ROUTERS = [
     contacts_router,
     drops_router,
     health_router,
+    identity_router,
     media_router,
     realtime_router,
     redemption_router,

@@ -8,6 +8,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from pinpost.auth.codes import delete_stale_codes
 from pinpost.auth.sessions import delete_expired_sessions
 from pinpost.drops.jobs import deliver_due_drops, expire_due_drops, send_expiry_reminders
+from pinpost.identity.review import apply_verifier_decisions
 from pinpost.media.cleanup import delete_abandoned_media, delete_enqueued_files
 from pinpost.notifications.outbox import deliver_due_messages
 from pinpost.rate_limits import delete_expired_rate_limit_events
@@ -19,6 +20,7 @@ Job = Callable[[Runtime], Awaitable[None]]
 JOB_INTERVALS: dict[Job, timedelta] = {
     deliver_due_drops: timedelta(seconds=15),
     expire_due_drops: timedelta(minutes=1),
+    apply_verifier_decisions: timedelta(seconds=2),
     send_expiry_reminders: timedelta(minutes=10),
     deliver_due_messages: timedelta(seconds=1),
     delete_abandoned_media: timedelta(hours=1),

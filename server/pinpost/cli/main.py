@@ -2,12 +2,13 @@
 
 import typer
 
-from pinpost.cli import audit_log
+from pinpost.cli import audit_log, identity
 from pinpost.cli.runner import get_runtime
 from pinpost.database import migrate_database
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(audit_log.app, name="audit-log")
+app.add_typer(identity.app, name="identity")
 
 
 @app.callback()
