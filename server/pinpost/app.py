@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from pinpost.config import Settings
 from pinpost.error_handlers import ErrorResponse, add_error_handlers
+from pinpost.middleware import add_middleware
 from pinpost.providers.container import Providers
 from pinpost.routes import ROUTERS
 from pinpost.runtime import Runtime
@@ -39,6 +40,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     add_error_handlers(app)
+    add_middleware(app)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))

@@ -50,6 +50,11 @@ class RateLimitedError(ApiError):
     code = "rate_limited"
 
 
+class InternalError(ApiError):
+    status_code = 500
+    code = "internal_error"
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

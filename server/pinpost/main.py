@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from pinpost.app import create_app
 from pinpost.config import Settings, load_settings
+from pinpost.logs import configure_logging
 from pinpost.providers.clock import SystemClock
 from pinpost.providers.container import Providers
 from pinpost.providers.identity_verifier import ManualIdentityVerifier
@@ -21,5 +22,6 @@ def create_production_providers(settings: Settings) -> Providers:
 
 
 def create_production_app() -> FastAPI:
+    configure_logging()
     settings = load_settings(Settings)
     return create_app(settings, create_production_providers(settings))
