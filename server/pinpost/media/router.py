@@ -11,6 +11,7 @@ from pinpost.media import uploads
 from pinpost.media.chunks import parse_content_range, stream_body
 from pinpost.media.conversion.images import THUMBNAIL_CONTENT_TYPE
 from pinpost.media.downloads import build_file_response, get_readable_media
+from pinpost.media.limits import MAX_BYTES
 from pinpost.media.models import MediaKind
 from pinpost.media.schemas import UploadCreate, UploadStatus
 
@@ -33,7 +34,9 @@ async def create_upload(
 
 
 @router.put(
-    "/{media_id}", openapi_extra={"requestBody": describe_binary_body("application/octet-stream")}
+    "/{media_id}",
+    max_body_size=max(MAX_BYTES.values()),
+    openapi_extra={"requestBody": describe_binary_body("application/octet-stream")},
 )
 async def upload_chunk(
     runtime: RuntimeDependency,
