@@ -10,6 +10,7 @@ from pinpost.drops.events import publish_change_to_participants
 from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.status import change_status
 from pinpost.notifications.invites import enqueue_invite
+from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context
 from pinpost.users.service import find_user_by_address, lock_address
 
@@ -48,7 +49,7 @@ async def deliver_drop(context: Context, drop: Drop) -> None:
 async def link_waiting_drops(context: Context, user_id: UUID, verified_address: str) -> None:
     """Assign the delivered Drops for `verified_address` that have no recipient to `user_id`."""
     await lock_address(context, verified_address)
-    await context.session.execute(
+    linked_drop_ids = await context.session.scalars(
         update(Drop)
         .where(
             (Drop.recipient_phone == verified_address) | (Drop.recipient_email == verified_address),
@@ -57,4 +58,7 @@ async def link_waiting_drops(context: Context, user_id: UUID, verified_address: 
             Drop.sender_id != user_id,
         )
         .values(recipient_user_id=user_id)
+        .returning(Drop.id)
     )
+    for drop_id in linked_drop_ids:
+        await publish_event(context, user_id, EventType.DROP_CHANGED, drop_id)

@@ -29,7 +29,9 @@ AmountCents = Annotated[int, Field(strict=True, ge=MIN_AMOUNT_CENTS, le=MAX_AMOU
 Revision = Annotated[int, Field(strict=True, ge=0)]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)]
 DeliveryTime = Annotated[
-    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+    AwareDatetime,
+    Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda time: time.astimezone(UTC)),
 ]
 
 
