@@ -18,3 +18,5 @@ class DevSettings(Settings):
     # POST /dev/clock can advance the clock by years.
     session_lifetime_days: int = 36_500
     code_requests_per_client_per_hour: int = 1_000_000
+    # Also Expo Go and the browser preview.
+    return_url_pattern: str = r"(pinpost|exps?)://\S*|http://(localhost|127\.0\.0\.1):\d+(/\S*)?"

@@ -35,6 +35,8 @@ class Settings(BaseSettings):
     unverified_daily_limit_cents: int = 5_000
     verified_daily_topup_limit_cents: int = 200_000
     drop_lifetime_days: int = 365
+    # The addresses to which a provider's hosted page may redirect.
+    return_url_pattern: str = r"pinpost://\S*"
 
     @field_validator("secret_key")
     @classmethod

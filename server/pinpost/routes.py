@@ -11,10 +11,15 @@ from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
 from pinpost.replies.router import router as replies_router
 from pinpost.tiles.router import router as tiles_router
+from pinpost.wallet.banks.router import router as bank_links_router
+from pinpost.wallet.router import router as wallet_router
+from pinpost.wallet.transfers.router import router as transfers_router
+from pinpost.wallet.webhooks import router as webhooks_router
 
 ROUTERS = [
     account_router,
     auth_router,
+    bank_links_router,
     contacts_router,
     drops_router,
     health_router,
@@ -24,4 +29,7 @@ ROUTERS = [
     redemption_router,
     replies_router,
     tiles_router,
+    transfers_router,
+    wallet_router,
+    webhooks_router,
 ]

@@ -13,6 +13,10 @@ from pinpost.media.cleanup import delete_abandoned_media, delete_enqueued_files
 from pinpost.notifications.outbox import deliver_due_messages
 from pinpost.rate_limits import delete_expired_rate_limit_events
 from pinpost.runtime import Runtime
+from pinpost.wallet.banks.jobs import delete_stale_link_sessions, revoke_removed_bank_links
+from pinpost.wallet.payouts.places import queue_place_payouts
+from pinpost.wallet.transfers.events import sync_transfer_events
+from pinpost.wallet.transfers.outbox import process_due_transfers
 
 Job = Callable[[Runtime], Awaitable[None]]
 
@@ -22,9 +26,14 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     expire_due_drops: timedelta(minutes=1),
     apply_verifier_decisions: timedelta(seconds=2),
     send_expiry_reminders: timedelta(minutes=10),
+    queue_place_payouts: timedelta(hours=1),
+    process_due_transfers: timedelta(seconds=10),
+    sync_transfer_events: timedelta(minutes=1),
+    revoke_removed_bank_links: timedelta(seconds=10),
     deliver_due_messages: timedelta(seconds=1),
     delete_abandoned_media: timedelta(hours=1),
     delete_enqueued_files: timedelta(seconds=5),
+    delete_stale_link_sessions: timedelta(hours=1),
     delete_stale_codes: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
     delete_expired_rate_limit_events: timedelta(hours=1),

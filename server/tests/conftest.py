@@ -34,7 +34,9 @@ def settings(database_url, tmp_path):
     """Settings with an empty database. Tests commit for real, so that they can race."""
     with psycopg.connect(database_url) as connection:
         tables = reversed(Base.metadata.sorted_tables)
+        connection.execute("ALTER TABLE wallet_transactions DISABLE TRIGGER USER")
         connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
+        connection.execute("ALTER TABLE wallet_transactions ENABLE TRIGGER USER")
     return DevSettings(
         database_url=database_url, media_directory=tmp_path / "media", public_url=BASE_URL
     )

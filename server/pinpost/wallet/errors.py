@@ -1,4 +1,4 @@
-from pinpost.errors import ConflictError, ForbiddenError
+from pinpost.errors import ConflictError, ForbiddenError, InvalidRequestError
 
 
 class IdentityRequiredError(ForbiddenError):
@@ -11,3 +11,21 @@ class InsufficientBalanceError(ConflictError):
 
 class NegativeBalanceError(ConflictError):
     code = "negative_balance"
+
+
+class TopupLimitExceededError(ForbiddenError):
+    code = "topup_limit_exceeded"
+
+
+class FundingMethodUnsupportedError(InvalidRequestError):
+    code = "funding_method_unsupported"
+
+
+class TransferConflictError(ConflictError):
+    """The identifier or reference already belongs to a different transfer."""
+
+    code = "transfer_conflict"
+
+
+class BankLinkRevokedError(ConflictError):
+    code = "bank_link_revoked"

@@ -1,6 +1,6 @@
 """Balances and the posting of settled transactions.
 
-Row locks are taken in one order: Drop, then user, then place. A debit requires its owner's lock.
+Row locks are taken in one order: Drop, user, place, transfer. A debit requires its owner's lock.
 """
 
 from dataclasses import dataclass
@@ -8,8 +8,11 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from pinpost.errors import NotFoundError
+from pinpost.places.models import Place
 from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context
+from pinpost.users.models import User
 from pinpost.wallet.errors import InsufficientBalanceError, NegativeBalanceError
 from pinpost.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
@@ -20,6 +23,17 @@ class Owner:
 
     user_id: UUID | None = None
     place_id: str | None = None
+
+    def __str__(self) -> str:
+        return f"user_id={self.user_id}" if self.user_id else f"place_id={self.place_id}"
+
+
+async def lock_owner(context: Context, owner: Owner) -> None:
+    """Lock the owner's row. FOR NO KEY UPDATE leaves foreign key checks unblocked."""
+    id_column = User.id if owner.user_id else Place.id
+    statement = select(id_column).where(id_column == (owner.user_id or owner.place_id))
+    if await context.session.scalar(statement.with_for_update(key_share=True)) is None:
+        raise NotFoundError(f"{owner} does not exist")
 
 
 async def get_balance_cents(context: Context, owner: Owner) -> int:
@@ -52,11 +66,13 @@ async def post_transaction(
     *,
     ref: str,
     drop_id: UUID | None = None,
+    transfer_id: UUID | None = None,
 ) -> WalletTransaction:
     transaction = WalletTransaction(
         user_id=owner.user_id,
         place_id=owner.place_id,
         drop_id=drop_id,
+        transfer_id=transfer_id,
         type=transaction_type,
         amount_cents=amount_cents,
         status=TransactionStatus.SETTLED,
@@ -66,6 +82,10 @@ async def post_transaction(
     )
     context.session.add(transaction)
     await context.session.flush()
+    await publish_wallet_change(context, owner)
+    return transaction
+
+
+async def publish_wallet_change(context: Context, owner: Owner) -> None:
     if owner.user_id:
         await publish_event(context, owner.user_id, EventType.WALLET_CHANGED)
-    return transaction

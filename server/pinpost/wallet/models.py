@@ -2,10 +2,20 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pinpost.database import Base
+from pinpost.drops.models import Drop
+from pinpost.wallet.transfers.models import Transfer
 
 
 class TransactionType(StrEnum):
@@ -24,6 +34,8 @@ class TransactionStatus(StrEnum):
 
 
 class WalletTransaction(Base):
+    """A ledger entry. A database trigger rejects any change to a settled one."""
+
     __tablename__ = "wallet_transactions"
     __table_args__ = (
         CheckConstraint("num_nonnulls(user_id, place_id) = 1", name="one_owner"),
@@ -33,6 +45,7 @@ class WalletTransaction(Base):
             " WHEN type = 'reversal' THEN amount_cents <> 0 ELSE amount_cents > 0 END",
             name="amount_sign",
         ),
+        UniqueConstraint("transfer_id", "type"),
         Index(None, "user_id", "created_at", "id"),
         Index(
             "uq_wallet_transactions_user_entry_per_drop",
@@ -51,13 +64,19 @@ class WalletTransaction(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # The order of insertion, which equal timestamps leave undefined.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     place_id: Mapped[str | None] = mapped_column(ForeignKey("places.id"), index=True)
     drop_id: Mapped[UUID | None] = mapped_column(ForeignKey("drops.id"))
+    transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("transfers.id"))
     type: Mapped[TransactionType]
     amount_cents: Mapped[int]
     status: Mapped[TransactionStatus]
-    # The identifier of the cause: a Drop, a transfer or a manual payment.
+    # The identifier of the cause: a Drop or a transfer.
     ref: Mapped[str]
     created_at: Mapped[datetime]
     settled_at: Mapped[datetime | None]
+
+    drop: Mapped[Drop | None] = relationship(lazy="raise")
+    transfer: Mapped[Transfer | None] = relationship(lazy="raise")
