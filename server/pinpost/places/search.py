@@ -1,0 +1,81 @@
+"""Place search: decides which readings of a query to try, and merges their results."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from pinpost.places.cities import City, CityIndex, get_city_index
+from pinpost.places.finder import WORLD_RADIUS_METERS, PlaceFinder
+from pinpost.places.geometry import Point, compute_chord_meters
+from pinpost.places.models import Place
+from pinpost.places.schemas import PlaceQuery
+from pinpost.places.text import split_words
+from pinpost.places.tsquery import build_exact_tsquery, build_fuzzy_tsquery
+from pinpost.runtime import Context
+
+STOP_WORDS = frozenset({"and", "at", "in", "near", "the"})
+NEARBY_RADIUS_METERS = 50_000
+MAX_CITY_WORD_COUNT = 4
+# Many ordinary words are also the name of a small town ("Burger King").
+MAJOR_CITY_POPULATION = 100_000
+
+
+class CityPhrase(NamedTuple):
+    city: City
+    other_words: list[str]
+
+
+def remove_stop_words(words: Sequence[str]) -> list[str]:
+    return [word for word in words if word not in STOP_WORDS]
+
+
+def find_city_phrase(city_index: CityIndex, words: list[str]) -> CityPhrase | None:
+    """Return the longest city name that ends or starts `words`; of two, the larger city."""
+    for count in range(min(len(words), MAX_CITY_WORD_COUNT), 0, -1):
+        splits = [(words[-count:], words[:-count]), (words[:count], words[count:])]
+        phrases = [
+            CityPhrase(city, remove_stop_words(other_words))
+            for city_words, other_words in splits
+            if (city := city_index.find_by_name(" ".join(city_words)))
+        ]
+        if phrases:
+            return max(phrases, key=lambda phrase: phrase.city.population)
+    return None
+
+
+def sort_by_distance(places: list[Place], origin: Point | None) -> list[Place]:
+    if origin is None:
+        return places
+    return sorted(places, key=lambda place: compute_chord_meters(origin, place.point))
+
+
+def is_nearby(place: Place, origin: Point | None) -> bool:
+    return origin is None or compute_chord_meters(origin, place.point) <= NEARBY_RADIUS_METERS
+
+
+async def search_places(context: Context, user_id: UUID, query: PlaceQuery) -> list[Place]:
+    """Return the exact matches and, if none is nearby, the fuzzy ones; each nearest first."""
+    session, origin = context.session, query.point
+    finder = PlaceFinder(session, user_id, query.category)
+    all_words = split_words(query.q)
+    if not all_words:
+        return [] if query.q.strip() else await finder.find_matches("", origin)
+    words = remove_stop_words(all_words) or all_words
+    phrase = find_city_phrase(await get_city_index(), all_words)
+
+    exact = await finder.find_matches(await build_exact_tsquery(session, words), origin)
+    if phrase and phrase.city.population >= MAJOR_CITY_POPULATION:
+        tsquery = await build_exact_tsquery(session, phrase.other_words)
+        exact += await finder.find_matches(tsquery, phrase.city.point, phrase.city.radius_meters)
+        exact = sort_by_distance(exact, origin)
+
+    fuzzy: list[Place] = []
+    if not exact or not is_nearby(exact[0], origin):
+        radius_meters = NEARBY_RADIUS_METERS if exact else WORLD_RADIUS_METERS
+        tsquery = await build_fuzzy_tsquery(session, words)
+        fuzzy = await finder.find_matches(tsquery, origin, radius_meters)
+    if phrase and not exact:
+        tsquery = await build_fuzzy_tsquery(session, phrase.other_words)
+        fuzzy += await finder.find_matches(tsquery, phrase.city.point, phrase.city.radius_meters)
+        fuzzy = sort_by_distance(fuzzy, origin)
+    return list(dict.fromkeys(exact + fuzzy))
