@@ -1,5 +1,6 @@
 """The development entry point: prepares the database and serves the API with fake providers."""
 
+import asyncio
 import logging
 import signal
 import sys
@@ -16,6 +17,14 @@ from dev.fakes.clock import FakeClock
 from dev.providers import create_fake_providers
 from dev.settings import API_PORT, DevSettings
 from pinpost.database import migrate_database
+from pinpost.places.importing.service import load_bundled_places
+from pinpost.runtime import Runtime
+
+
+async def load_initial_data(runtime: Runtime) -> None:
+    await load_bundled_places(runtime)
+    # Uvicorn runs another event loop, which cannot use these connections.
+    await runtime.engine.dispose()
 
 
 def serve_api(settings: DevSettings, host: str) -> None:
@@ -24,6 +33,7 @@ def serve_api(settings: DevSettings, host: str) -> None:
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_dev_app(settings, create_fake_providers(settings, FakeClock()))
+    asyncio.run(load_initial_data(app.state.runtime))
     uvicorn.run(app, host=host, port=API_PORT, access_log=False, timeout_graceful_shutdown=2)
 
 

@@ -7,6 +7,7 @@ from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
 from pinpost.identity.router import router as identity_router
 from pinpost.media.router import router as media_router
+from pinpost.places.router import router as places_router
 from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
 from pinpost.replies.router import router as replies_router
@@ -25,6 +26,7 @@ ROUTERS = [
     health_router,
     identity_router,
     media_router,
+    places_router,
     realtime_router,
     redemption_router,
     replies_router,

@@ -2,13 +2,15 @@
 
 import typer
 
-from pinpost.cli import audit_log, identity
-from pinpost.cli.runner import get_runtime
+from pinpost.cli import audit_log, identity, places
+from pinpost.cli.runner import get_runtime, run_with_runtime
 from pinpost.database import migrate_database
+from pinpost.places.importing.service import load_bundled_places
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(audit_log.app, name="audit-log")
 app.add_typer(identity.app, name="identity")
+app.add_typer(places.app, name="places")
 
 
 @app.callback()
@@ -18,5 +20,6 @@ def describe_commands() -> None:
 
 @app.command("migrate")
 def migrate_schema(command_context: typer.Context) -> None:
-    """Upgrade the database to the newest schema."""
+    """Upgrade the database to the newest schema and load the starter places."""
     migrate_database(get_runtime(command_context).settings.database_url)
+    run_with_runtime(command_context, load_bundled_places)
