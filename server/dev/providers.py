@@ -21,11 +21,13 @@ class FakeProviders(Providers):
 
 
 def create_fake_providers(settings: Settings, clock: FakeClock) -> FakeProviders:
+    message_sender = FakeMessageSender()
     return FakeProviders(
         bank_linker=FakeBankLinker(settings),
         clock=clock,
+        email_sender=message_sender,
         identity_verifier=FakeIdentityVerifier(clock),
         media_storage=DiskMediaStorage(settings.media_directory),
         payments=FakePayments(settings, clock),
-        sms_sender=FakeMessageSender(),
+        sms_sender=message_sender,
     )

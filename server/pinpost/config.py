@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import SecretStr, ValidationError, field_validator
+from pydantic import EmailStr, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -28,6 +28,11 @@ class Settings(BaseSettings):
     public_url: str
     media_directory: Path
     mbtiles_path: Path = Path(__file__).parent / "data" / "map.mbtiles"
+
+    terms_url: HttpUrl | None = None
+    privacy_url: HttpUrl | None = None
+    help_url: HttpUrl | None = None
+    support_email: EmailStr | None = None
 
     session_lifetime_days: int = 180
     code_requests_per_client_per_hour: int = 30

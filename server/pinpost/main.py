@@ -7,6 +7,7 @@ from pinpost.config import Settings, load_settings
 from pinpost.logs import configure_logging
 from pinpost.providers.clock import SystemClock
 from pinpost.providers.container import Providers
+from pinpost.providers.email import SmtpEmailSender, SmtpSettings
 from pinpost.providers.identity_verifier import ManualIdentityVerifier
 from pinpost.providers.plaid.bank_linker import PlaidBankLinker
 from pinpost.providers.plaid.client import PlaidClient, PlaidSettings
@@ -22,6 +23,7 @@ def create_production_providers(settings: Settings) -> Providers:
     return Providers(
         bank_linker=PlaidBankLinker(plaid_client, clock, bank_link_webhook_url),
         clock=clock,
+        email_sender=SmtpEmailSender(load_settings(SmtpSettings)),
         identity_verifier=ManualIdentityVerifier(),
         media_storage=DiskMediaStorage(settings.media_directory),
         payments=PlaidPayments(plaid_client, clock),

@@ -1,5 +1,6 @@
 """The routers that make up the API."""
 
+from pinpost.account.config_router import router as config_router
 from pinpost.account.router import router as account_router
 from pinpost.auth.router import router as auth_router
 from pinpost.contacts.router import router as contacts_router
@@ -7,10 +8,13 @@ from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
 from pinpost.identity.router import router as identity_router
 from pinpost.media.router import router as media_router
+from pinpost.notifications.router import router as notifications_router
+from pinpost.notifications.unsubscribe_router import router as unsubscribe_router
 from pinpost.places.router import router as places_router
 from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
 from pinpost.replies.router import router as replies_router
+from pinpost.safety.router import router as safety_router
 from pinpost.tiles.router import router as tiles_router
 from pinpost.wallet.banks.router import router as bank_links_router
 from pinpost.wallet.router import router as wallet_router
@@ -21,17 +25,21 @@ ROUTERS = [
     account_router,
     auth_router,
     bank_links_router,
+    config_router,
     contacts_router,
     drops_router,
     health_router,
     identity_router,
     media_router,
+    notifications_router,
     places_router,
     realtime_router,
     redemption_router,
     replies_router,
+    safety_router,
     tiles_router,
     transfers_router,
+    unsubscribe_router,
     wallet_router,
     webhooks_router,
 ]

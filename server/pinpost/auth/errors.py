@@ -1,4 +1,4 @@
-from pinpost.errors import InvalidRequestError, RateLimitedError
+from pinpost.errors import ForbiddenError, InvalidRequestError, RateLimitedError
 
 
 class CodeIncorrectError(InvalidRequestError):
@@ -11,3 +11,7 @@ class CodeExpiredError(InvalidRequestError):
 
 class CodeLockedError(RateLimitedError):
     code = "code_locked"
+
+
+class AccountSuspendedError(ForbiddenError):
+    code = "account_suspended"

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from pinpost.auth import service, sessions
-from pinpost.auth.dependencies import SessionId
+from pinpost.auth.dependencies import CurrentUser, SessionId
 from pinpost.auth.schemas import SignInCodeRequest, SignInRequest, SignInResult
 from pinpost.dependencies import ClientAddress, ContextDependency, RuntimeDependency
 
@@ -23,3 +23,9 @@ async def verify_sign_in_code(context: ContextDependency, body: SignInRequest) -
 @router.delete("/session", status_code=204)
 async def revoke_session(context: ContextDependency, session_id: SessionId) -> None:
     await sessions.revoke_session(context, session_id)
+
+
+@router.delete("/sessions", status_code=204)
+async def revoke_all_sessions(context: ContextDependency, user: CurrentUser) -> None:
+    """Sign out of every device, this one included."""
+    await sessions.revoke_all_sessions(context, user.id)

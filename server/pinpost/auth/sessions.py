@@ -37,6 +37,8 @@ async def get_session_user(context: Context, session_id: UUID) -> User:
         select(User)
         .join(AuthSession)
         .where(AuthSession.id == session_id, AuthSession.expires_at > context.now)
+        # A sign-in that races with a suspension or a deletion leaves a session row behind.
+        .where(User.suspended_at.is_(None), User.deleted_at.is_(None))
     )
     if user is None:
         raise UnauthorizedError("session is revoked or expired")
@@ -49,6 +51,11 @@ async def revoke_session(context: Context, session_id: UUID) -> None:
     )
     if user_id:
         await publish_event(context, user_id, EventType.SESSION_REVOKED)
+
+
+async def revoke_all_sessions(context: Context, user_id: UUID) -> None:
+    await context.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+    await publish_event(context, user_id, EventType.SESSION_REVOKED)
 
 
 async def delete_expired_sessions(runtime: Runtime) -> None:

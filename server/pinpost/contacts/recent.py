@@ -1,5 +1,6 @@
 """The people whom a user sent Drops to most recently."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -17,6 +18,16 @@ def build_sent_filter(sender_id: UUID) -> ColumnElement[bool]:
     """Exclude cancelled Drops as well as drafts, because their address may be a mistake."""
     is_sent = Drop.status.not_in([DropStatus.DRAFT, DropStatus.CANCELLED])
     return (Drop.sender_id == sender_id) & is_sent
+
+
+async def get_last_sent_times(context: Context, sender_id: UUID) -> dict[str | None, datetime]:
+    """Return the time of the latest Drop from `sender_id` to each address."""
+    rows = await context.session.execute(
+        select(RECIPIENT_ADDRESS, func.max(Drop.updated_at))
+        .where(build_sent_filter(sender_id))
+        .group_by(RECIPIENT_ADDRESS)
+    )
+    return dict(rows.all())
 
 
 async def list_recent_recipients(context: Context, sender_id: UUID) -> list[RecentRecipient]:

@@ -12,6 +12,7 @@ from pinpost.drops.status import change_status
 from pinpost.notifications.invites import enqueue_invite
 from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context
+from pinpost.safety.queries import build_block_filter, has_blocked
 from pinpost.users.service import find_user_by_address, lock_address
 
 MAX_DELIVERY_DELAY = timedelta(days=366)
@@ -39,7 +40,11 @@ async def deliver_drop(context: Context, drop: Drop) -> None:
     await lock_address(context, drop.gift.recipient_address)
     recipient = await find_user_by_address(context, drop.gift.recipient_address)
     # The sender may have verified the recipient address while the Drop was scheduled.
-    if recipient and recipient.id != drop.sender_id:
+    if (
+        recipient
+        and recipient.id != drop.sender_id
+        and not await has_blocked(context, recipient.id, drop.sender_id)
+    ):
         drop.recipient_user_id = recipient.id
 
     await enqueue_invite(context, drop)
@@ -56,6 +61,7 @@ async def link_waiting_drops(context: Context, user_id: UUID, verified_address: 
             Drop.recipient_user_id.is_(None),
             Drop.status == DropStatus.SENT,
             Drop.sender_id != user_id,
+            ~build_block_filter(user_id, Drop.sender_id),
         )
         .values(recipient_user_id=user_id)
         .returning(Drop.id)

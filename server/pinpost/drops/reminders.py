@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, func, or_
 from pinpost.drops.models import Drop
 from pinpost.drops.status import REDEEMABLE_STATUSES
 from pinpost.notifications.models import NotificationEvent
-from pinpost.notifications.service import enqueue_notification
+from pinpost.notifications.service import enqueue_message, enqueue_notification
 from pinpost.runtime import Context
 
 REMINDER_LEAD_TIMES = (timedelta(days=30), timedelta(days=7))
@@ -30,6 +30,8 @@ def build_reminder_due_filter(now: datetime) -> ColumnElement[bool]:
 
 async def remind_recipient(context: Context, drop: Drop) -> None:
     drop.reminded_at = context.now
+    event = NotificationEvent.EXPIRING
     if drop.recipient_user_id:
-        event = NotificationEvent.EXPIRING
         await enqueue_notification(context, drop.recipient_user_id, drop, event)
+    else:
+        enqueue_message(context, drop, event, drop.gift.recipient_address)

@@ -9,7 +9,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 from pinpost.drops.card_schemas import MAX_PAGE_COUNT, AssetId, CardPage
 from pinpost.drops.models import DropStatus
 from pinpost.media.schemas import MediaPublic
-from pinpost.notifications.models import MessageStatus
+from pinpost.notifications.models import InviteStatus
 from pinpost.places.schemas import PlaceId, PlacePublic
 from pinpost.schemas import RequestSchema, Schema
 from pinpost.users.fields import Email, PersonName, Phone
@@ -119,5 +119,5 @@ class DropDetail(DropSummary):
     is_donation_paid: bool | None = Field(
         description="Whether the charity has been paid. Null unless the Drop was donated."
     )
-    invite_status: MessageStatus | None = Field(description="For the sender only.")
+    invite_status: InviteStatus | None = Field(description="For the sender only.")
     invite_url: str

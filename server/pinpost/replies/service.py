@@ -12,21 +12,32 @@ from pinpost.drops.queries import build_visibility_filter, require_drop
 from pinpost.errors import ConflictError
 from pinpost.media.models import Media, MediaKind, UploadState
 from pinpost.media.service import get_owned_media
+from pinpost.notifications.models import NotificationEvent
+from pinpost.notifications.service import enqueue_notification
 from pinpost.pagination import ItemList, PageRequest, fetch_page
 from pinpost.realtime.events import EventType, publish_event
 from pinpost.replies.errors import DropNotOpenedError
 from pinpost.replies.models import Reply
 from pinpost.replies.schemas import ReplyCreate, ReplyPublic
 from pinpost.runtime import Context
+from pinpost.safety.errors import PersonBlockedError
+from pinpost.safety.models import UserBlock
+from pinpost.safety.participants import get_other_participant_id
+from pinpost.safety.queries import build_block_filter, has_blocked
 
 
 async def list_replies(
     context: Context, user_id: UUID, drop_id: UUID, page_request: PageRequest
 ) -> ItemList[ReplyPublic]:
     await _get_opened_drop(context, user_id, drop_id)
+    is_withheld = build_block_filter(user_id, Reply.author_id).where(
+        UserBlock.created_at <= Reply.created_at
+    )
     return await fetch_page(
         context.session,
-        select(Reply).options(joinedload(Reply.media)).where(Reply.drop_id == drop_id),
+        select(Reply)
+        .options(joinedload(Reply.media))
+        .where(Reply.drop_id == drop_id, ~is_withheld),
         page_request,
         sort_columns=(Reply.created_at, Reply.id),
         build_item=ReplyPublic.model_validate,
@@ -44,6 +55,9 @@ async def create_reply(
             raise ConflictError(f"id={content.id} belongs to another reply")
         return stored_reply
 
+    addressee_id = get_other_participant_id(drop, author_id)
+    if await has_blocked(context, author_id, addressee_id):
+        raise PersonBlockedError(f"user_id={addressee_id} is blocked by the author")
     reply = Reply(
         id=content.id,
         drop_id=drop_id,
@@ -54,14 +68,11 @@ async def create_reply(
         created_at=await _get_next_reply_time(context, drop_id),
     )
     context.session.add(reply)
-    if author_id == drop.sender_id:
-        drop.recipient_unread_count += 1
-    else:
-        drop.sender_unread_count += 1
     await context.session.flush()
 
-    for user_id in filter(None, (drop.sender_id, drop.recipient_user_id)):
-        await publish_event(context, user_id, EventType.REPLY_CREATED, drop_id)
+    await publish_event(context, author_id, EventType.REPLY_CREATED, drop_id)
+    if not await has_blocked(context, addressee_id, author_id):
+        await _notify_addressee(context, drop, addressee_id)
     return reply
 
 
@@ -73,6 +84,15 @@ async def mark_replies_read(context: Context, user_id: UUID, drop_id: UUID) -> N
         drop.recipient_unread_count = 0
     if context.session.is_modified(drop):
         await publish_event(context, user_id, EventType.DROP_CHANGED, drop_id)
+
+
+async def _notify_addressee(context: Context, drop: Drop, addressee_id: UUID) -> None:
+    if addressee_id == drop.sender_id:
+        drop.sender_unread_count += 1
+    else:
+        drop.recipient_unread_count += 1
+    await publish_event(context, addressee_id, EventType.REPLY_CREATED, drop.id)
+    await enqueue_notification(context, addressee_id, drop, NotificationEvent.REPLY)
 
 
 async def _get_opened_drop(

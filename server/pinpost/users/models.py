@@ -27,3 +27,11 @@ class User(Base):
     kyc_status: Mapped[KycStatus] = mapped_column(default=KycStatus.NONE)
     kyc_reason: Mapped[str | None]
     created_at: Mapped[datetime]
+    suspended_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+    # Set at deletion, so that blocks and late refunds can still be matched to the number.
+    deleted_phone_hash: Mapped[str | None] = mapped_column(index=True)
+
+    @property
+    def addresses(self) -> list[str]:
+        return [address for address in (self.phone, self.email) if address]

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pinpost.runtime import Context
+from pinpost.users.addresses import hash_address
 from pinpost.users.models import User
 
 
@@ -26,6 +27,16 @@ async def find_user_by_address(context: Context, address: str) -> User | None:
     return await context.session.scalar(
         select(User).where((User.phone == address) | (User.email == address))
     )
+
+
+async def is_phone_suspended(context: Context, phone: str) -> bool:
+    """Include deleted accounts, so that deleting one before its suspension does not evade it."""
+    phone_hash = hash_address(context.settings, phone)
+    is_suspended = exists().where(
+        (User.phone == phone) | (User.deleted_phone_hash == phone_hash),
+        User.suspended_at.is_not(None),
+    )
+    return bool(await context.session.scalar(select(is_suspended)))
 
 
 async def get_or_create_user(context: Context, phone: str) -> User:

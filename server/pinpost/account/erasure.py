@@ -1,0 +1,60 @@
+"""What account deletion erases."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from pinpost.contacts.models import Contact
+from pinpost.drops.models import Drop, DropStatus, Page, drop_media
+from pinpost.identity.models import IdentityCheck
+from pinpost.media.cleanup import delete_unreferenced_media
+from pinpost.notifications.models import MutedNotification, OutboxMessage
+from pinpost.replies.models import Reply
+from pinpost.runtime import Context
+from pinpost.safety.models import UserBlock
+from pinpost.users.addresses import hash_address
+from pinpost.users.models import KycStatus, User
+
+DELETED_DISPLAY_NAME = "Deleted account"
+# A row is deleted if one of these columns references the user.
+OWNER_COLUMNS = (
+    Contact.owner_id,
+    IdentityCheck.user_id,
+    MutedNotification.user_id,
+    OutboxMessage.user_id,
+    Reply.author_id,
+    UserBlock.blocker_id,
+)
+
+
+async def erase_personal_data(context: Context, user: User) -> None:
+    for owner_column in OWNER_COLUMNS:
+        await context.session.execute(delete(owner_column.class_).where(owner_column == user.id))
+    await _erase_drop_data(context, user.id)
+    await delete_unreferenced_media(context, user.id)
+    _anonymize_user(context, user)
+
+
+async def _erase_drop_data(context: Context, user_id: UUID) -> None:
+    """Delete the cards that no recipient can see. The ledger references a cancelled Drop's row."""
+    cancelled_ids = select(Drop.id).filter_by(sender_id=user_id, status=DropStatus.CANCELLED)
+    for statement in (
+        delete(Drop).filter_by(sender_id=user_id, status=DropStatus.DRAFT),
+        delete(Page).where(Page.drop_id.in_(cancelled_ids)),
+        delete(drop_media).where(drop_media.c.drop_id.in_(cancelled_ids)),
+        # The unread counts referred to the user's deleted replies.
+        update(Drop)
+        .filter_by(sender_id=user_id)
+        .values(recipient_name=None, recipient_unread_count=0),
+        update(Drop).filter_by(recipient_user_id=user_id).values(sender_unread_count=0),
+    ):
+        await context.session.execute(statement)
+
+
+def _anonymize_user(context: Context, user: User) -> None:
+    if user.phone:
+        user.deleted_phone_hash = hash_address(context.settings, user.phone)
+    user.phone = user.email = user.kyc_reason = None
+    user.display_name = DELETED_DISPLAY_NAME
+    user.kyc_status = KycStatus.NONE
+    user.deleted_at = context.now

@@ -1,0 +1,5 @@
+from pinpost.errors import ConflictError
+
+
+class DeletionBlockedError(ConflictError):
+    code = "deletion_blocked"
