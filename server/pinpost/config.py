@@ -43,6 +43,16 @@ class Settings(BaseSettings):
     # The addresses to which a provider's hosted page may redirect.
     return_url_pattern: str = r"pinpost://\S*"
 
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+    # The iOS bundle identifier and the Android package name.
+    mobile_app_id: str = "app.pinpost.mobile"
+    apple_team_id: str | None = None
+    # Comma-separated SHA-256 fingerprints of the Android signing certificates.
+    android_certificate_fingerprints: str = ""
+    # Also read by the Plaid adapter. iOS opens the app at this address's path.
+    plaid_redirect_uri: str | None = None
+
     @field_validator("secret_key")
     @classmethod
     def validate_secret_key(cls, secret_key: SecretStr) -> SecretStr:

@@ -7,6 +7,7 @@ from pinpost.contacts.router import router as contacts_router
 from pinpost.drops.router import router as drops_router
 from pinpost.health.router import router as health_router
 from pinpost.identity.router import router as identity_router
+from pinpost.invite_pages.router import router as invite_pages_router
 from pinpost.media.router import router as media_router
 from pinpost.notifications.router import router as notifications_router
 from pinpost.notifications.unsubscribe_router import router as unsubscribe_router
@@ -30,6 +31,7 @@ ROUTERS = [
     drops_router,
     health_router,
     identity_router,
+    invite_pages_router,
     media_router,
     notifications_router,
     places_router,

@@ -7,9 +7,10 @@ from PIL import Image, ImageOps
 
 from pinpost.errors import PayloadTooLargeError
 from pinpost.identity.errors import InvalidDocumentPhotoError
+from pinpost.media.limits import MAX_BYTES, MAX_PIXELS
+from pinpost.media.models import MediaKind
 
-MAX_PHOTO_BYTES = 25 * 1024 * 1024
-MAX_PHOTO_PIXELS = 60_000_000
+MAX_PHOTO_BYTES = MAX_BYTES[MediaKind.PHOTO]
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 STORED_SIZE_PIXELS = (2400, 2400)
 
@@ -18,12 +19,12 @@ def convert_document_photo(photo_file: BinaryIO) -> bytes:
     """Return an upright JPEG of the pixels alone, so staff never open the uploaded file."""
     try:
         with Image.open(photo_file, formats=PHOTO_FORMATS) as photo:
-            if photo.width * photo.height > MAX_PHOTO_PIXELS:
+            if photo.width * photo.height > MAX_PIXELS:
                 raise Image.DecompressionBombError
             photo.thumbnail(STORED_SIZE_PIXELS)
             upright_photo = ImageOps.exif_transpose(photo).convert("RGB")
     except Image.DecompressionBombError:
-        raise PayloadTooLargeError(f"documentPhoto exceeds {MAX_PHOTO_PIXELS} pixels") from None
+        raise PayloadTooLargeError(f"documentPhoto exceeds {MAX_PIXELS} pixels") from None
     except (OSError, SyntaxError, ValueError):
         raise InvalidDocumentPhotoError(
             "documentPhoto is not a complete JPEG, PNG or WebP image"

@@ -60,7 +60,7 @@ async def apply_decision(context: Context, decision: IdentityDecision) -> Identi
 
 async def apply_operator_decision(context: Context, decision: IdentityDecision) -> IdentityCheck:
     check = await apply_decision(context, decision)
-    action = "identity approve" if check.status == KycStatus.VERIFIED else "identity reject"
+    action = "approve_identity" if check.status == KycStatus.VERIFIED else "reject_identity"
     record_operator_action(
         context, action, check_id=check.id, user_id=check.user_id, reason=check.rejection_reason
     )

@@ -72,7 +72,7 @@ async def test_decision_is_in_the_audit_log(runtime, check_id):
 
     result = await run_command(runtime, "audit-log", "list", "--search", check_id)
 
-    assert "identity approve" in result.output
+    assert "approve_identity" in result.output
 
 
 async def test_decision_publishes_a_profile_event(runtime, settings, applicant, check_id):
