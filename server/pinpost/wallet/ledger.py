@@ -50,7 +50,9 @@ async def require_balance(context: Context, owner: Owner, amount_cents: int) -> 
     """Raise unless `owner`, whose row the caller has locked, can spend `amount_cents`."""
     balance_cents = await get_balance_cents(context, owner)
     if balance_cents < 0:
-        raise NegativeBalanceError(f"balance_cents={balance_cents}", balance_cents=balance_cents)
+        raise NegativeBalanceError(
+            f"balance_cents={balance_cents} is negative", balance_cents=balance_cents
+        )
     if amount_cents > balance_cents:
         raise InsufficientBalanceError(
             f"amount_cents={amount_cents} exceeds balance_cents={balance_cents}",

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 
 from pinpost.drops.models import Drop, DropStatus
 from pinpost.errors import ApiError
@@ -16,36 +16,24 @@ from pinpost.wallet.schemas import DailyLimit
 LIMIT_WINDOW = timedelta(hours=24)
 
 
-async def get_recently_sent_cents(context: Context, user_id: UUID) -> int:
-    statement = (
-        select(func.sum(-WalletTransaction.amount_cents))
-        .join(Drop, Drop.id == WalletTransaction.drop_id)
-        .where(
-            WalletTransaction.user_id == user_id,
-            WalletTransaction.type == TransactionType.GIFT_HOLD,
-            WalletTransaction.created_at > context.now - LIMIT_WINDOW,
-            Drop.status != DropStatus.CANCELLED,
-        )
+def build_limit_filter(context: Context) -> ColumnElement[bool]:
+    """Match the transactions that count against a limit. Requires an outer join to Drop."""
+    is_counted_hold = (WalletTransaction.type == TransactionType.GIFT_HOLD) & (
+        Drop.status != DropStatus.CANCELLED
     )
-    return await context.session.scalar(statement) or 0
-
-
-async def get_recently_added_cents(context: Context, user_id: UUID) -> int:
-    statement = select(func.sum(WalletTransaction.amount_cents)).where(
-        WalletTransaction.user_id == user_id,
-        WalletTransaction.type == TransactionType.TOPUP,
-        WalletTransaction.created_at > context.now - LIMIT_WINDOW,
-        WalletTransaction.status != TransactionStatus.FAILED,
+    is_counted_topup = (WalletTransaction.type == TransactionType.TOPUP) & (
+        WalletTransaction.status != TransactionStatus.FAILED
     )
-    return await context.session.scalar(statement) or 0
+    is_recent = WalletTransaction.created_at > context.now - LIMIT_WINDOW
+    return is_recent & (is_counted_hold | is_counted_topup)
 
 
 async def get_send_limit(context: Context, user: User) -> DailyLimit | None:
     """Return None for a verified user, whose sending is unlimited."""
     if user.kyc_status is KycStatus.VERIFIED:
         return None
-    used_cents = await get_recently_sent_cents(context, user.id)
-    return _build_limit(context.settings.unverified_daily_limit_cents, used_cents)
+    limit_cents = context.settings.unverified_daily_limit_cents
+    return await _get_limit(context, user.id, TransactionType.GIFT_HOLD, limit_cents)
 
 
 async def get_topup_limit(context: Context, user: User) -> DailyLimit:
@@ -54,7 +42,7 @@ async def get_topup_limit(context: Context, user: User) -> DailyLimit:
         if user.kyc_status is KycStatus.VERIFIED
         else context.settings.unverified_daily_limit_cents
     )
-    return _build_limit(limit_cents, await get_recently_added_cents(context, user.id))
+    return await _get_limit(context, user.id, TransactionType.TOPUP, limit_cents)
 
 
 async def enforce_send_limit(context: Context, user: User, amount_cents: int) -> None:
@@ -68,7 +56,19 @@ async def enforce_topup_limit(context: Context, user: User, amount_cents: int) -
     _enforce_limit(await get_topup_limit(context, user), amount_cents, error_class)
 
 
-def _build_limit(limit_cents: int, used_cents: int) -> DailyLimit:
+async def _get_limit(
+    context: Context, user_id: UUID, transaction_type: TransactionType, limit_cents: int
+) -> DailyLimit:
+    statement = (
+        select(func.sum(WalletTransaction.amount_cents))
+        .outerjoin(WalletTransaction.drop)
+        .where(
+            WalletTransaction.user_id == user_id,
+            WalletTransaction.type == transaction_type,
+            build_limit_filter(context),
+        )
+    )
+    used_cents = abs(await context.session.scalar(statement) or 0)
     return DailyLimit(limit_cents=limit_cents, remaining_cents=max(limit_cents - used_cents, 0))
 
 

@@ -64,7 +64,7 @@ class WalletTransaction(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # The order of insertion, which equal timestamps leave undefined.
+    # The order of settlement, which equal timestamps leave undefined.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     place_id: Mapped[str | None] = mapped_column(ForeignKey("places.id"), index=True)

@@ -18,10 +18,7 @@ from tests.support.wallet import (
     submit_hosted_page,
 )
 
-
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
+pytestmark = pytest.mark.usefixtures("clean_audit")
 
 
 async def test_paid_topup_is_spendable_at_once(user, place):

@@ -80,4 +80,4 @@ async def _get_covered_cents(
         IS_UNREFUNDED_CREDIT,
     )
     statement = select(payout_cents.scalar_subquery() - earlier_cents.scalar_subquery())
-    return (await context.session.scalars(statement)).one()
+    return int((await context.session.scalars(statement)).one())

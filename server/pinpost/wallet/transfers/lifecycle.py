@@ -6,7 +6,7 @@ provider events give the same balance.
 
 from datetime import timedelta
 
-from sqlalchemy import update
+from sqlalchemy import text, update
 
 from pinpost.providers.payments import FailureReason, TransferKind
 from pinpost.runtime import Context
@@ -14,6 +14,7 @@ from pinpost.wallet.ledger import post_transaction, publish_wallet_change, requi
 from pinpost.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 from pinpost.wallet.payouts.models import PayoutAccount
 from pinpost.wallet.transfers.models import (
+    FAILED_STATUSES,
     UNFINISHED_STATUSES,
     Transfer,
     TransferMethod,
@@ -65,7 +66,7 @@ async def complete_transfer(context: Context, transfer: Transfer) -> None:
 
 
 async def fail_transfer(context: Context, transfer: Transfer, reason: FailureReason) -> None:
-    if transfer.status in (TransferStatus.FAILED, TransferStatus.RETURNED):
+    if transfer.status in FAILED_STATUSES:
         return
     was_completed = transfer.status is TransferStatus.COMPLETED
     transfer.failure_reason = reason
@@ -118,7 +119,7 @@ async def _resolve_pending_transaction(
     await context.session.execute(
         update(WalletTransaction)
         .where(WalletTransaction.transfer_id == transfer.id)
-        .values(status=status, settled_at=settled_at)
+        .values(status=status, settled_at=settled_at, sequence_number=text("DEFAULT"))
     )
 
 

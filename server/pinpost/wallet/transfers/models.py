@@ -29,6 +29,7 @@ class TransferStatus(StrEnum):
 
 
 UNFINISHED_STATUSES = (TransferStatus.AWAITING_PAYMENT, TransferStatus.PENDING)
+FAILED_STATUSES = (TransferStatus.FAILED, TransferStatus.RETURNED)
 
 
 class Transfer(Base):
