@@ -14,6 +14,8 @@ from pinpost.notifications.unsubscribe_router import router as unsubscribe_route
 from pinpost.places.router import router as places_router
 from pinpost.realtime.router import router as realtime_router
 from pinpost.redemption.router import router as redemption_router
+from pinpost.redemption.venue.router import router as venue_router
+from pinpost.redemption.venue.sign_in_router import router as venue_sign_in_router
 from pinpost.replies.router import router as replies_router
 from pinpost.safety.router import router as safety_router
 from pinpost.tiles.router import router as tiles_router
@@ -42,6 +44,8 @@ ROUTERS = [
     tiles_router,
     transfers_router,
     unsubscribe_router,
+    venue_router,
+    venue_sign_in_router,
     wallet_router,
     webhooks_router,
 ]

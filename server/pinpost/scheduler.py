@@ -12,6 +12,7 @@ from pinpost.identity.review import apply_verifier_decisions
 from pinpost.media.cleanup import delete_abandoned_media, delete_enqueued_files
 from pinpost.notifications.outbox import deliver_due_messages
 from pinpost.rate_limits import delete_expired_rate_limit_events
+from pinpost.redemption.venue.sessions import delete_expired_venue_sessions
 from pinpost.runtime import Runtime
 from pinpost.wallet.banks.jobs import delete_stale_link_sessions, revoke_removed_bank_links
 from pinpost.wallet.payouts.places import queue_place_payouts
@@ -36,6 +37,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_stale_link_sessions: timedelta(hours=1),
     delete_stale_codes: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
+    delete_expired_venue_sessions: timedelta(hours=1),
     delete_expired_rate_limit_events: timedelta(hours=1),
 }
 

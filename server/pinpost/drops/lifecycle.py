@@ -7,13 +7,19 @@ from pinpost.drops.events import publish_change_to_participants, publish_change_
 from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.queries import lock_drop
 from pinpost.drops.schemas import DropRole
-from pinpost.drops.status import REDEEMABLE_STATUSES, change_status, require_status
+from pinpost.drops.status import (
+    REDEEMABLE_STATUSES,
+    change_status,
+    mark_donation_refunded,
+    require_status,
+)
 from pinpost.notifications.models import NotificationEvent
 from pinpost.notifications.service import enqueue_notification
 from pinpost.places.models import PlaceCategory
 from pinpost.runtime import Context
 from pinpost.wallet.gifts import pay_out_gift, refund_gift
 from pinpost.wallet.ledger import Owner
+from pinpost.wallet.payouts.donations import refund_donation
 
 
 async def open_drop(context: Context, recipient_id: UUID, drop_id: UUID) -> Drop:
@@ -47,6 +53,15 @@ async def cancel_drop(context: Context, sender_id: UUID, drop_id: UUID) -> Drop:
 async def expire_drop(context: Context, drop: Drop) -> None:
     change_status(drop, DropStatus.EXPIRED)
     await _refund_sender(context, drop)
+    await enqueue_notification(context, drop.sender_id, drop, NotificationEvent.REFUNDED)
+
+
+async def expire_unpaid_donation(context: Context, drop: Drop) -> None:
+    await refund_donation(context, drop)
+    mark_donation_refunded(drop)
+    drop.redeemed_at = None
+    drop.refunded_at = context.now
+    await publish_change_to_participants(context, drop)
     await enqueue_notification(context, drop.sender_id, drop, NotificationEvent.REFUNDED)
 
 

@@ -34,3 +34,9 @@ def change_status(drop: Drop, new_status: DropStatus) -> None:
     source_statuses = [status for status, targets in TRANSITIONS.items() if new_status in targets]
     require_status(drop, *source_statuses)
     drop.status = new_status
+
+
+def mark_donation_refunded(drop: Drop) -> None:
+    """Apply the one transition out of a final status, which only support staff can cause."""
+    require_status(drop, DropStatus.REDEEMED)
+    drop.status = DropStatus.EXPIRED

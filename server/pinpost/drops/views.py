@@ -17,8 +17,8 @@ from pinpost.pagination import ItemList, PageRequest, fetch_page
 from pinpost.places.models import RedemptionRoute
 from pinpost.places.schemas import PlacePublic
 from pinpost.runtime import Context
-from pinpost.wallet.ledger import Owner, get_balance_cents
 from pinpost.wallet.models import TransactionType, WalletTransaction
+from pinpost.wallet.payouts.donations import is_donation_paid
 
 
 def build_drop_summary(drop: Drop, viewer_id: UUID) -> DropSummary:
@@ -68,8 +68,8 @@ async def build_drop_detail(context: Context, drop: Drop, viewer_id: UUID) -> Dr
         media=[MediaPublic.model_validate(media) for media in drop.media] if can_read_card else [],
         redeem_code=redeem_code,
         redeem_url=redeem_url,
-        wallet_credit_cents=None if is_sender else await _get_wallet_credit_cents(context, drop),
-        is_donation_paid=await _get_donation_paid_flag(context, drop),
+        wallet_credit_cents=None if is_sender else await get_wallet_credit_cents(context, drop),
+        is_donation_paid=await is_donation_paid(context, drop) if drop.is_donated else None,
         invite_status=await get_invite_status(context, drop.id) if is_sender else None,
         invite_url=build_invite_url(context.settings, drop.id),
     )
@@ -98,7 +98,7 @@ def _truncate_to_date(time: datetime | None) -> datetime | None:
     return time.replace(hour=0, minute=0, second=0, microsecond=0) if time else None
 
 
-async def _get_wallet_credit_cents(context: Context, drop: Drop) -> int | None:
+async def get_wallet_credit_cents(context: Context, drop: Drop) -> int | None:
     if drop.status is not DropStatus.REDEEMED:
         return None
     statement = select(WalletTransaction.amount_cents).where(
@@ -107,9 +107,3 @@ async def _get_wallet_credit_cents(context: Context, drop: Drop) -> int | None:
         WalletTransaction.user_id.is_not(None),
     )
     return await context.session.scalar(statement) or 0
-
-
-async def _get_donation_paid_flag(context: Context, drop: Drop) -> bool | None:
-    if not drop.is_donated:
-        return None
-    return await get_balance_cents(context, Owner(place_id=drop.gift.place.id)) == 0

@@ -1,0 +1,32 @@
+{% extends "venue/layout.html" %}
+{% set tab = "Redeem" %}
+
+{% block heading %}Redeem a gift{% endblock %}
+
+{% block body %}
+<form class="stack" method="post" action="/venue/bill">
+  {{ ui.hidden_fields(csrf_token=csrf_token) }}
+  <section class="card taped ticket tint-yellow">
+    <div class="ticket-head">
+      <p>
+        <span class="handwriting">Someone’s treat</span>
+        The code is on the ticket in your guest’s app.
+      </p>
+      {{ ui.category_stamp(venue.category) }}
+    </div>
+    <hr />
+    <label class="field">
+      Gift code
+      <input class="code-input" name="code" value="{{ code | format_code }}" aria-invalid="{{ (error is defined) | lower }}"
+        required maxlength="64" autocomplete="off" autocapitalize="characters" autocorrect="off" spellcheck="false" />
+    </label>
+    {% if error is defined %}
+    <p class="notice tint-orange" role="alert">{% block code_error %}{% endblock %}</p>
+    {% endif %}
+  </section>
+  <button class="button primary">Check code</button>
+</form>
+{% call ui.hint("scan", "Faster with your camera") %}
+Point it at the guest’s QR code to fill this in.
+{% endcall %}
+{% endblock %}
