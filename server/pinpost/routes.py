@@ -18,6 +18,7 @@ from pinpost.redemption.venue.router import router as venue_router
 from pinpost.redemption.venue.sign_in_router import router as venue_sign_in_router
 from pinpost.replies.router import router as replies_router
 from pinpost.safety.router import router as safety_router
+from pinpost.statements.router import router as statements_router
 from pinpost.tiles.router import router as tiles_router
 from pinpost.wallet.banks.router import router as bank_links_router
 from pinpost.wallet.router import router as wallet_router
@@ -41,6 +42,7 @@ ROUTERS = [
     redemption_router,
     replies_router,
     safety_router,
+    statements_router,
     tiles_router,
     transfers_router,
     unsubscribe_router,
