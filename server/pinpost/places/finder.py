@@ -19,8 +19,9 @@ RESULT_LIMIT = 25
 UNLOCATED_CANDIDATE_LIMIT = 1_000
 WORLD_RADIUS_METERS = CELL_SIZES_METERS[-1]
 
+TERM_CONDITION = "search_terms @@ CAST(:tsquery AS tsquery)"
 MATCH_CONDITION = """
-    (:tsquery = '' OR search_terms @@ CAST(NULLIF(:tsquery, '') AS tsquery))
+    {term_condition}
     AND category = ANY(:categories)
     AND (owner_id IS NULL OR owner_id = :user_id)
 """
@@ -85,11 +86,9 @@ class PlaceFinder:
         )
 
     async def _fetch_places(self, sql: str, tsquery: str, **parameters: object) -> list[Place]:
-        parameters |= {
-            # The category is also a search term, which lets the index apply the filter.
-            "tsquery": " & ".join(filter(None, [tsquery, self.category])),
-            "categories": list(map(str, [self.category] if self.category else PlaceCategory)),
-            "user_id": self.user_id,
-        }
-        statement = select(Place).from_statement(text(sql))
-        return list(await self.session.scalars(statement, parameters))
+        # The category is also a search term, which lets the index apply the filter.
+        tsquery = " & ".join(filter(None, [tsquery, self.category]))
+        categories = list(map(str, [self.category] if self.category else PlaceCategory))
+        parameters |= {"tsquery": tsquery, "categories": categories, "user_id": self.user_id}
+        statement = text(sql.format(term_condition=TERM_CONDITION if tsquery else "TRUE"))
+        return list(await self.session.scalars(select(Place).from_statement(statement), parameters))
