@@ -2,7 +2,7 @@
 
 import typer
 
-from pinpost.cli import audit_log, drops, identity, ledger, payouts, places, safety, venues
+from pinpost.cli import audit_log, drops, identity, ledger, payouts, places, safety, users, venues
 from pinpost.cli.runner import get_runtime, run_with_runtime
 from pinpost.database import migrate_database
 from pinpost.places.importing.service import load_bundled_places
@@ -16,6 +16,7 @@ app.add_typer(payouts.app, name="payouts")
 app.add_typer(places.app, name="places")
 app.add_typer(safety.accounts_app, name="accounts")
 app.add_typer(safety.reports_app, name="reports")
+app.add_typer(users.app, name="users")
 app.add_typer(venues.app, name="venues")
 
 

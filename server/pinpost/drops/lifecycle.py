@@ -57,9 +57,9 @@ async def expire_drop(context: Context, drop: Drop) -> None:
 
 
 async def expire_unpaid_donation(context: Context, drop: Drop) -> None:
+    """Refund the sender. `redeemed_at` remains, as the ledger's credit to the charity does."""
     await refund_donation(context, drop)
     mark_donation_refunded(drop)
-    drop.redeemed_at = None
     drop.refunded_at = context.now
     await publish_change_to_participants(context, drop)
     await enqueue_notification(context, drop.sender_id, drop, NotificationEvent.REFUNDED)

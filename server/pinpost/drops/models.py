@@ -130,5 +130,5 @@ class Drop(Base):
 
     @property
     def is_donated(self) -> bool:
-        is_redeemed = self.status is DropStatus.REDEEMED
-        return is_redeemed and self.gift.place.category is PlaceCategory.CHARITY
+        is_for_charity = self.place is not None and self.place.category is PlaceCategory.CHARITY
+        return is_for_charity and self.status is DropStatus.REDEEMED
