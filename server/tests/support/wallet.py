@@ -1,9 +1,12 @@
+from datetime import timedelta
 from uuid import uuid4
 
 from dev.fakes.outcomes import Outcome
+from pinpost.wallet.transfers.outbox import MAX_RETRY_DELAY_SECONDS
 from tests.support.clients import read_json
 
 RETURN_URL = "pinpost://wallet"
+RETRY_DELAY = timedelta(seconds=MAX_RETRY_DELAY_SECONDS)
 
 
 async def get_wallet(user):
@@ -12,6 +15,12 @@ async def get_wallet(user):
 
 async def list_transactions(user, **params):
     return read_json(await user.get("/wallet/transactions", params=params))["items"]
+
+
+async def list_ledger_entries(user, **params):
+    """Return the sorted (type, status, amount) of the user's transactions."""
+    transactions = await list_transactions(user, **params)
+    return sorted((item["type"], item["status"], item["amountCents"]) for item in transactions)
 
 
 async def post_link_session(user, return_url=RETURN_URL):

@@ -1,8 +1,7 @@
 import pytest
 
-from pinpost.places.models import PlaceCategory
+from tests.support.drop_actions import create_charity
 from tests.support.ledger import list_violations
-from tests.support.places import create_place
 
 
 @pytest.fixture
@@ -13,9 +12,7 @@ async def user(create_user):
 
 @pytest.fixture
 async def charity(runtime):
-    return await create_place(
-        runtime, id="test:city-harvest", name="City Harvest", category=PlaceCategory.CHARITY
-    )
+    return await create_charity(runtime)
 
 
 @pytest.fixture

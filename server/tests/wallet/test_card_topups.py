@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -152,3 +153,20 @@ async def test_card_is_refused_if_the_provider_charges_none(user, providers):
     providers.payments.cards = None
 
     assert read_error(await post_card_topup(user)) == (422, "funding_method_unsupported")
+
+
+async def test_page_of_a_refused_request_is_not_reused_for_another_amount(user, client):
+    topup_id = str(uuid4())
+    await post_card_topup(user, id=topup_id, amountCents=8000)
+
+    topup = read_json(await post_card_topup(user, id=topup_id, amountCents=1000))
+
+    assert "$10.00" in (await client.get(topup["hostedUrl"])).text
+
+
+async def test_hosted_page_is_on_the_origin_that_the_phone_used(user):
+    user.base_url = "http://laptop.example.com:8000"
+
+    topup = read_json(await post_card_topup(user))
+
+    assert topup["hostedUrl"].startswith("http://laptop.example.com:8000/")

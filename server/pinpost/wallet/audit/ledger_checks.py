@@ -90,7 +90,7 @@ def select_exceeded_limits(context: Context) -> Executable:
         .select_from(WalletTransaction)
         .join(User, User.id == WalletTransaction.user_id)
         .outerjoin(WalletTransaction.drop)
-        .where(build_limit_filter(context), User.phone.is_not(None))
+        .where(build_limit_filter(context), User.deleted_at.is_(None))
         .group_by(User.id, WalletTransaction.type)
         .having(used_cents > limit_cents)
     )

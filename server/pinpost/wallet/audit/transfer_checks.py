@@ -73,7 +73,7 @@ def select_unverified_withdrawals() -> Executable:
         .where(
             Transfer.kind == TransferKind.WITHDRAWAL,
             User.kyc_status != KycStatus.VERIFIED,
-            User.phone.is_not(None),
+            User.deleted_at.is_(None),
         )
     )
 

@@ -52,7 +52,7 @@ async def list_deleted_account_balances(context: Context) -> Sequence[tuple[UUID
     result = await context.session.execute(
         select(User.id, BALANCE_CENTS)
         .join(WalletTransaction, WalletTransaction.user_id == User.id)
-        .where(User.phone.is_(None))
+        .where(User.deleted_at.is_not(None))
         .group_by(User.id)
         .having(BALANCE_CENTS > 0)
         .order_by(BALANCE_CENTS.desc(), User.id)
@@ -78,7 +78,7 @@ async def record_manual_payment(
 ) -> Transfer:
     """Debit a place or a deleted account. An active user must request a payout instead."""
     await lock_owner(context, owner)
-    if owner.user_id and (await context.session.get_one(User, owner.user_id)).phone:
+    if owner.user_id and not (await context.session.get_one(User, owner.user_id)).deleted_at:
         raise ConflictError(f"{owner} is not deleted; the user must request a payout in the app")
     transfer = Transfer(
         user_id=owner.user_id,
@@ -97,6 +97,8 @@ async def complete_payout_request(context: Context, transfer_id: UUID, reference
     transfer = await _lock_manual_transfer(context, transfer_id)
     if transfer.status is not TransferStatus.PENDING:
         raise ConflictError(f"transfer_id={transfer_id} has status={transfer.status}, not pending")
+    if (await context.session.get_one(User, transfer.user_id)).suspended_at:
+        raise ConflictError(f"user_id={transfer.user_id} is suspended")
     # Refuses a user whose top-up was returned after the request.
     await require_balance(context, Owner(user_id=transfer.user_id), 0)
     transfer.manual_reference = await _parse_unused_reference(context, reference)

@@ -12,7 +12,9 @@ from pinpost.wallet.transfers.schemas import CardTopupRequest
 async def create_checkout(runtime: Runtime, request: CardTopupRequest) -> CardCheckout:
     cards = _get_card_payments(runtime)
     validate_return_url(runtime.settings, request.return_url)
-    return await cards.create_checkout(str(request.id), request.amount_cents, request.return_url)
+    # With the amount, so that a refused request's page is never reused for a different amount.
+    idempotency_key = f"{request.id}-{request.amount_cents}"
+    return await cards.create_checkout(idempotency_key, request.amount_cents, request.return_url)
 
 
 async def close_checkout(runtime: Runtime, transfer: Transfer) -> None:
