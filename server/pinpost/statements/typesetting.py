@@ -4,7 +4,6 @@ import unicodedata
 from bisect import bisect_right
 from dataclasses import dataclass
 from functools import cache
-from importlib.resources import files
 from pathlib import Path
 
 from fontTools.ttLib import TTFont
@@ -17,14 +16,16 @@ BOLD_FONT = STATIC_DIRECTORY / "fonts" / "DMSans-Bold.woff"
 DISPLAY_FONT = STATIC_DIRECTORY / "fonts" / "Fraunces-SemiBold.woff"
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
+# TrueType only: fpdf2 embeds a CFF font with a custom encoding that some PDF readers misread.
 FALLBACK_FONTS = [
     # First, so that the joiner in an emoji sequence comes from the same font as its emoji.
     FONT_DIRECTORY / "NotoEmoji-Regular.ttf",
     FONT_DIRECTORY / "NotoSans-Regular.ttf",
-    FONT_DIRECTORY / "NotoSansArabic-Regular.ttf",
+    FONT_DIRECTORY / "IBMPlexSansArabic-Regular.ttf",
     FONT_DIRECTORY / "NotoSansHebrew-Regular.ttf",
     FONT_DIRECTORY / "NotoSansThai-Regular.ttf",
-    Path(str(files("noto_cjk_sans_jp_regular") / "NotoSansCJKjp-Regular.otf")),
+    FONT_DIRECTORY / "NotoSansSC-Regular.ttf",
+    FONT_DIRECTORY / "NanumGothic-Regular.ttf",
 ]
 REPLACEMENT_CHARACTER = "\ufffd"
 
@@ -79,7 +80,7 @@ class TextDocument(FPDF):
         self.cell(width, style.size, self._truncate_text(text, width), align=align)
 
     def _prepare_text(self, text: str, main_font: Path) -> str:
-        """Load the fonts for `text`, and return it without characters that no font has."""
+        """Load the fonts for `text`, and replace the characters that no font has."""
         fonts = [main_font, *FALLBACK_FONTS]
         text = "".join(
             character if find_font(character, fonts) else REPLACEMENT_CHARACTER
