@@ -8,6 +8,7 @@ from dev.hosted_pages import router as hosted_pages_router
 from dev.identity_router import router as identity_router
 from dev.providers import FakeProviders
 from dev.router import router as dev_router
+from dev.venue_router import router as venue_router
 from pinpost.app import create_app
 from pinpost.config import Settings
 
@@ -20,6 +21,7 @@ def create_dev_app(settings: Settings, providers: FakeProviders) -> FastAPI:
     app.include_router(dev_router)
     app.include_router(hosted_pages_router)
     app.include_router(identity_router)
+    app.include_router(venue_router)
     app.add_middleware(RequestOriginMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -36,6 +36,13 @@ def compute_chord_meters(start: Point, end: Point) -> float:
     return math.dist(*convert_to_cartesian([start, end]))
 
 
+def compute_distance_meters(start: Point, end: Point) -> float:
+    """Return the great-circle distance."""
+    diameter_meters = 2 * EARTH_RADIUS_METERS
+    # Rounding can make the chord of antipodal points exceed the diameter.
+    return diameter_meters * math.asin(min(compute_chord_meters(start, end) / diameter_meters, 1))
+
+
 def compute_grid_cells(points: ArrayLike) -> NDArray[np.int64]:
     """Return the id of the cell that contains each point, with shape (points, levels)."""
     positions = convert_to_cartesian(points)[:, np.newaxis, :]

@@ -7,7 +7,7 @@ from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.queries import lock_drop
 from pinpost.drops.redeem_codes import normalize_code
 from pinpost.drops.schemas import DropRole
-from pinpost.geography import compute_distance_meters
+from pinpost.places.geometry import Point, compute_distance_meters
 from pinpost.places.models import Place
 from pinpost.redemption.errors import (
     LocationImpreciseError,
@@ -37,7 +37,9 @@ async def check_in_drop(
 
 
 def _require_reading_at_place(reading: CheckInRequest, place: Place) -> None:
-    distance_meters = round(compute_distance_meters(reading.lat, reading.lon, place.lat, place.lon))
+    distance_meters = round(
+        compute_distance_meters(Point(reading.lat, reading.lon), Point(place.lat, place.lon))
+    )
     accuracy_meters = round(reading.accuracy_meters)
     excess_meters = distance_meters - CHECK_IN_RADIUS_METERS - place.coordinate_error_meters
     if excess_meters > accuracy_meters:
