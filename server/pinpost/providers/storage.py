@@ -73,10 +73,11 @@ class DiskMediaStorage:
 
     async def append_chunks(self, key: str, chunks: AsyncIterable[bytes]) -> None:
         async with self._prepare_write(key) as path:
-            async with aiofiles.open(path, "ab") as file:
+            async with aiofiles.open(path, "ab", buffering=0) as file:
                 async for chunk in chunks:
-                    await file.write(chunk)
-                await file.flush()
+                    # An unbuffered write may be partial.
+                    while chunk:
+                        chunk = chunk[await file.write(chunk) :]
                 await asyncio.to_thread(os.fsync, file.fileno())
             await asyncio.to_thread(_sync_paths, path.parent)
 

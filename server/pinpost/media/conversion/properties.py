@@ -1,4 +1,4 @@
-"""What conversion measures, and the checks of those measurements."""
+"""What conversion measures, and the checks and rounding of those measurements."""
 
 from dataclasses import dataclass
 
@@ -26,6 +26,12 @@ def check_pixel_count(kind: MediaKind, width: int, height: int) -> None:
 def check_duration(kind: MediaKind, seconds: float) -> None:
     if seconds > MAX_DURATION_SECONDS[kind] + DURATION_TOLERANCE_SECONDS:
         raise MediaTooLongError(kind)
+
+
+def fit_size(width: int, height: int, max_side: int, multiple: int = 1) -> tuple[int, int]:
+    """Scale down to `max_side`, with each side rounded to a positive multiple of `multiple`."""
+    scale = min(1, max_side / max(width, height)) / multiple
+    return max(1, round(width * scale)) * multiple, max(1, round(height * scale)) * multiple
 
 
 def round_duration(seconds: float) -> int:

@@ -6,7 +6,12 @@ from av import AudioStream, VideoFrame, VideoStream
 from av.container import InputContainer
 
 from pinpost.media.conversion.audio import ANALYSIS_SAMPLE_RATE, decode_samples
-from pinpost.media.conversion.containers import find_audio_stream, open_container, write_mp4
+from pinpost.media.conversion.containers import (
+    DECODER_OPTIONS,
+    find_audio_stream,
+    open_container,
+    write_mp4,
+)
 from pinpost.media.conversion.images import save_thumbnail
 from pinpost.media.conversion.properties import (
     MediaProperties,
@@ -24,26 +29,27 @@ MAX_FRAMES_PER_SECOND = 240
 def convert_video(source_path: Path, output_path: Path, thumbnail_path: Path) -> MediaProperties:
     video_seconds = _measure_video_seconds(source_path)
     audio_seconds = len(decode_samples(MediaKind.VIDEO, source_path)) / ANALYSIS_SAMPLE_RATE
+    rotation_degrees = _decode_first_frame(source_path).rotation
 
     with open_container(source_path) as source:
         streams: list[AudioStream | VideoStream] = [_get_video_stream(source)]
         if audio_stream := find_audio_stream(source):
             streams.append(audio_stream)
-        write_mp4(source, streams, output_path)
+        write_mp4(source, streams, output_path, rotation_degrees)
 
     frame = _decode_first_frame(output_path)
     poster = frame.to_image().rotate(frame.rotation, expand=True)
     duration_s = round_duration(max(video_seconds, audio_seconds))
-    properties = MediaProperties("video/mp4", poster.width, poster.height, duration_s)
     save_thumbnail(poster, thumbnail_path)
-    return properties
+    return MediaProperties("video/mp4", poster.width, poster.height, duration_s)
 
 
 def _get_video_stream(container: InputContainer) -> VideoStream:
     stream = next(iter(container.streams.video), None)
-    if stream is None or not stream.codec_context or not stream.width:
+    if stream is None or not stream.cctx or not stream.cctx.width:
         raise MediaUnsupportedError(MediaKind.VIDEO)
-    check_pixel_count(MediaKind.VIDEO, stream.width, stream.height)
+    check_pixel_count(MediaKind.VIDEO, stream.cctx.width, stream.cctx.height)
+    stream.cctx.options = dict(DECODER_OPTIONS)
     return stream
 
 
