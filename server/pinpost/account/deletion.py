@@ -1,6 +1,5 @@
 """Account deletion. The user row and the ledger remain, without the data that names a person."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -14,11 +13,10 @@ from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.queries import find_and_lock_drop
 from pinpost.drops.status import REDEEMABLE_STATUSES
 from pinpost.runtime import Context
-from pinpost.users.addresses import hash_address
 from pinpost.users.models import User
 from pinpost.users.service import lock_address, lock_user
 from pinpost.wallet.ledger import Owner, get_balance_cents
-from pinpost.wallet.models import TransactionStatus, WalletTransaction
+from pinpost.wallet.transfers.queries import has_pending_transfers
 
 
 async def get_deletion_status(context: Context, user_id: UUID) -> DeletionStatus:
@@ -50,25 +48,6 @@ async def delete_account(context: Context, user: User) -> None:
     await revoke_all_sessions(context, user.id)
 
 
-async def list_deleted_accounts_with_balance(
-    context: Context, phone: str | None
-) -> Sequence[tuple[User, int]]:
-    """Return each deleted user whose balance a later refund or reversal changed, with it."""
-    balance_cents = func.sum(WalletTransaction.amount_cents)
-    statement = (
-        select(User, balance_cents)
-        .join(WalletTransaction)
-        .where(User.deleted_at.is_not(None), WalletTransaction.status == TransactionStatus.SETTLED)
-        .group_by(User.id)
-        .having(balance_cents != 0)
-        .order_by(User.deleted_at)
-    )
-    if phone:
-        phone_hash = hash_address(context.settings, phone)
-        statement = statement.where(User.deleted_phone_hash == phone_hash)
-    return (await context.session.execute(statement)).all()
-
-
 async def _lock_account(context: Context, user: User) -> None:
     """Exclude concurrent deliveries, redemptions and transfers until the commit."""
     for address in user.addresses:
@@ -88,10 +67,3 @@ def _build_unredeemed_filter(recipient_id: UUID) -> ColumnElement[bool]:
 
 async def _count_drops(context: Context, drop_filter: ColumnElement[bool]) -> int:
     return (await context.session.scalars(select(func.count()).where(drop_filter))).one()
-
-
-async def has_pending_transfers(context: Context, user_id: UUID) -> bool:
-    statement = select(WalletTransaction).filter_by(
-        user_id=user_id, status=TransactionStatus.PENDING
-    )
-    return await context.session.scalar(statement) is not None

@@ -7,7 +7,12 @@ typing someone else's address cannot keep its owner from verifying it.
 from datetime import timedelta
 from uuid import UUID
 
-from pinpost.auth.codes import consume_code, consume_code_request_limits, issue_code
+from pinpost.auth.codes import (
+    build_email_subject,
+    consume_code,
+    consume_code_request_limits,
+    issue_code,
+)
 from pinpost.drops.delivery import link_waiting_drops
 from pinpost.notifications.rendering import render_code_email
 from pinpost.rate_limits import RateLimit, consume_rate_limit
@@ -20,7 +25,7 @@ EMAIL_CODE_RATE_LIMIT = RateLimit("email_codes_per_user", 10, timedelta(days=1))
 
 
 async def send_email_code(runtime: Runtime, user_id: UUID, email: str, client_address: str) -> None:
-    subject = _build_code_subject(user_id, email)
+    subject = build_email_subject(user_id, email)
     async with runtime.begin_transaction() as context:
         code = await issue_code(context, subject)
         await consume_rate_limit(context, EMAIL_CODE_RATE_LIMIT, str(user_id))
@@ -30,7 +35,7 @@ async def send_email_code(runtime: Runtime, user_id: UUID, email: str, client_ad
 
 async def verify_email_code(context: Context, user_id: UUID, email: str, code: str) -> User:
     """Assign `email` to the user. An account that verified it earlier loses it."""
-    await consume_code(context, _build_code_subject(user_id, email), code)
+    await consume_code(context, build_email_subject(user_id, email), code)
     user = await lock_user(context, user_id)
     await lock_address(context, email)
     if previous_owner := await find_user_by_address(context, email):
@@ -44,7 +49,3 @@ async def set_email(context: Context, user: User, email: str | None) -> None:
     user.email = email
     await context.session.flush()
     await publish_event(context, user.id, EventType.PROFILE_CHANGED)
-
-
-def _build_code_subject(user_id: UUID, email: str) -> str:
-    return f"{user_id}:{email}"

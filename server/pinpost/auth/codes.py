@@ -4,6 +4,7 @@ import hmac
 import math
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -13,6 +14,7 @@ from pinpost.auth.models import VerificationCode
 from pinpost.hashing import compute_keyed_hash
 from pinpost.rate_limits import RateLimit, consume_rate_limit
 from pinpost.runtime import Context, Runtime
+from pinpost.users.models import User
 
 CODE_LIFETIME = timedelta(minutes=10)
 LOCKOUT_DURATION = timedelta(minutes=10)
@@ -54,6 +56,17 @@ async def consume_code(context: Context, subject: str, code: str) -> None:
         raise CodeExpiredError(f"code expired at {record.expires_at.isoformat()}")
     record.code_hash = None
     record.failure_count = 0
+
+
+def build_email_subject(user_id: UUID, email: str) -> str:
+    return f"{user_id}:{email}"
+
+
+async def delete_user_codes(context: Context, user: User) -> None:
+    is_email_code = VerificationCode.subject.startswith(build_email_subject(user.id, email=""))
+    await context.session.execute(
+        delete(VerificationCode).where(is_email_code | (VerificationCode.subject == user.phone))
+    )
 
 
 async def delete_stale_codes(runtime: Runtime) -> None:

@@ -9,7 +9,7 @@ from pinpost.errors import InvalidRequestError, NotFoundError
 from pinpost.runtime import Context
 from pinpost.users.fields import normalize_email, normalize_phone
 from pinpost.users.models import User
-from pinpost.users.service import find_user_by_address
+from pinpost.users.service import find_deleted_user, find_user_by_address
 
 
 async def look_up_user(context: Context, identifier: str) -> User:
@@ -17,7 +17,9 @@ async def look_up_user(context: Context, identifier: str) -> User:
     if user_id := _parse_uuid(identifier):
         user = await context.session.get(User, user_id)
     else:
-        user = await find_user_by_address(context, _parse_address(identifier))
+        address = _parse_address(identifier)
+        user = await find_user_by_address(context, address)
+        user = user or await find_deleted_user(context, address)
     if user is None:
         raise NotFoundError(f"no user matches identifier={identifier!r}")
     return user

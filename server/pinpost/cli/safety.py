@@ -3,17 +3,13 @@ from uuid import UUID
 
 import typer
 
-from pinpost.account.deletion import list_deleted_accounts_with_balance
 from pinpost.cli.output import print_message, print_record, print_table
+from pinpost.cli.parameters import Reason
 from pinpost.cli.runner import run_in_transaction
-from pinpost.money import format_cents
 from pinpost.safety import reports, suspension
-from pinpost.users.fields import normalize_phone
 
 reports_app = typer.Typer(no_args_is_help=True, help="Review reported Drops and replies.")
-accounts_app = typer.Typer(no_args_is_help=True, help="Suspend accounts; review deleted ones.")
-
-ReasonOption = Annotated[str, typer.Option(help="Recorded in the audit log.")]
+suspension_app = typer.Typer()
 
 
 @reports_app.command("list")
@@ -75,8 +71,8 @@ def resolve_report(
     print_message(f"Resolved report {report_id}.")
 
 
-@accounts_app.command("suspend")
-def suspend_user(command_context: typer.Context, user_id: UUID, reason: ReasonOption) -> None:
+@suspension_app.command("suspend")
+def suspend_user(command_context: typer.Context, user_id: UUID, reason: Reason) -> None:
     """Sign a user out, refuse their sign-in and cancel their scheduled Drops."""
     run_in_transaction(
         command_context, lambda context: suspension.suspend_user(context, user_id, reason)
@@ -84,26 +80,10 @@ def suspend_user(command_context: typer.Context, user_id: UUID, reason: ReasonOp
     print_message(f"Suspended user {user_id}.")
 
 
-@accounts_app.command("unsuspend")
-def unsuspend_user(command_context: typer.Context, user_id: UUID, reason: ReasonOption) -> None:
+@suspension_app.command("unsuspend")
+def unsuspend_user(command_context: typer.Context, user_id: UUID, reason: Reason) -> None:
     """Let a suspended user sign in again."""
     run_in_transaction(
         command_context, lambda context: suspension.unsuspend_user(context, user_id, reason)
     )
     print_message(f"Unsuspended user {user_id}.")
-
-
-@accounts_app.command("deleted-balances")
-def list_deleted_balances(
-    command_context: typer.Context,
-    phone: Annotated[
-        str | None,
-        typer.Option(parser=normalize_phone, metavar="NUMBER", help="The account's former number."),
-    ] = None,
-) -> None:
-    """List deleted accounts that received a refund or a reversal after deletion."""
-    balances = run_in_transaction(
-        command_context, lambda context: list_deleted_accounts_with_balance(context, phone)
-    )
-    rows = [(user.id, user.deleted_at, format_cents(cents)) for user, cents in balances]
-    print_table(("User", "Deleted", "Balance"), rows)

@@ -9,6 +9,7 @@ from pinpost.cli.lookup import look_up_user, parse_phone
 from pinpost.cli.output import print_message, print_record, print_table
 from pinpost.cli.parameters import Reason
 from pinpost.cli.runner import run_in_transaction
+from pinpost.cli.safety import suspension_app
 from pinpost.drops.schemas import DropRole, DropSummary
 from pinpost.drops.views import list_drops
 from pinpost.money import format_cents
@@ -16,7 +17,8 @@ from pinpost.pagination import PageRequest
 from pinpost.runtime import Context
 from pinpost.wallet.ledger import Owner, get_balance_cents
 
-app = typer.Typer(no_args_is_help=True, help="Look up users and change their phone numbers.")
+app = typer.Typer(no_args_is_help=True, help="Look up, suspend and change users.")
+app.add_typer(suspension_app)
 
 UserIdentifier = Annotated[
     str, typer.Argument(help="A user id, a phone number with its country code, or an e-mail.")

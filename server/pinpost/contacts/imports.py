@@ -49,10 +49,9 @@ class DuplicateIndex:
             self._people_by_key[key].append(person)
 
     def find_duplicate(self, person: Person) -> Person | None:
-        """Two people who share an address are distinct if both their names and birthdays differ."""
+        """An entry with another name and its own birthday is someone who shares the address."""
         for candidate in self._people_by_key[person.phone or person.email or person.name]:
-            has_same_birthday = not person.birthday or candidate.birthday in (None, person.birthday)
-            if has_same_birthday or candidate.name == person.name:
+            if person.birthday in (None, candidate.birthday) or person.name == candidate.name:
                 return candidate
         return None
 
@@ -67,7 +66,8 @@ async def import_contacts(
 
     new_people = []
     birthday_updates = []
-    for person in people:
+    # Of several duplicates the first is kept, so the most complete ones go first.
+    for person in sorted(people, key=lambda person: (not person.name, not person.email)):
         duplicate = index.find_duplicate(person)
         if duplicate is None:
             index.add_person(person)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 
 from pinpost.places.schemas import PlacePublic
 from pinpost.schemas import RequestSchema, Schema
@@ -12,6 +12,8 @@ LEAP_YEAR = 2000
 MIN_BIRTH_YEAR = 1900
 MAX_BIRTH_YEAR = 2100
 MAX_IMPORT_BATCH_SIZE = 1_000
+# Longer than any valid address, so that truncation cannot turn one address into another.
+MAX_IMPORTED_TEXT_LENGTH = 300
 
 
 def convert_blank_to_none(value: object) -> object:
@@ -19,7 +21,7 @@ def convert_blank_to_none(value: object) -> object:
 
 
 BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
-ImportedText = Annotated[str, Field(max_length=10_000)]
+ImportedText = Annotated[str, AfterValidator(lambda text: text[:MAX_IMPORTED_TEXT_LENGTH])]
 ImportedNumber = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 
 

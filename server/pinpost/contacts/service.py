@@ -1,7 +1,9 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, Row, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Bundle
 
 from pinpost.contacts.errors import ContactLimitError, InvalidPhoneError
 from pinpost.contacts.models import Contact
@@ -15,6 +17,8 @@ from pinpost.users.fields import normalize_phone
 from pinpost.users.service import lock_user
 
 MAX_CONTACT_COUNT = 20_000
+# A page has thousands of contacts, and plain rows load faster than ORM objects.
+CONTACT_ROW: Bundle[Row[Any]] = Bundle("contact", *Contact.__table__.columns)
 
 
 async def list_contacts(
@@ -22,7 +26,7 @@ async def list_contacts(
 ) -> ItemList[ContactPublic]:
     sent_times = await get_last_sent_times(context, owner_id)
 
-    def build_contact(contact: Contact) -> ContactPublic:
+    def build_contact(contact: Row[Any]) -> ContactPublic:
         addresses = sent_times.keys() & {contact.phone, contact.email}
         return ContactPublic(
             id=contact.id,
@@ -36,7 +40,7 @@ async def list_contacts(
 
     return await fetch_page(
         context.session,
-        select(Contact).where(Contact.owner_id == owner_id, *filters),
+        select(CONTACT_ROW).where(Contact.owner_id == owner_id, *filters),
         page_request,
         sort_columns=(Contact.created_at, Contact.id),
         build_item=build_contact,

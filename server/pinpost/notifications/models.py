@@ -54,6 +54,10 @@ class OutboxMessage(Base):
     next_attempt_at: Mapped[datetime]
     created_at: Mapped[datetime]
 
+    @property
+    def is_invite(self) -> bool:
+        return self.event is NotificationEvent.RECEIVED and self.user_id is None
+
 
 class MutedNotification(Base):
     """A preference that a user turned off. Every other one is on."""

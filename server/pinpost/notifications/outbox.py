@@ -17,6 +17,7 @@ from pinpost.notifications.screening import build_rate_limits, is_declined, is_o
 from pinpost.notifications.wording import Wording, build_wording
 from pinpost.providers.errors import ProviderRejectedError, ProviderUnavailableError
 from pinpost.rate_limits import check_rate_limit, record_rate_limit_event
+from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context, Runtime
 
 logger = logging.getLogger(__name__)
@@ -75,7 +76,9 @@ async def _deliver_or_log(runtime: Runtime, message_id: UUID) -> None:
 async def _deliver_message(runtime: Runtime, message_id: UUID) -> None:
     async with runtime.begin_transaction() as context:
         message = await context.session.get_one(OutboxMessage, message_id)
-        wording = await _begin_attempt(context, message)
+        statement = select_drop_summaries().where(Drop.id == message.drop_id)
+        drop = (await context.session.scalars(statement)).one()
+        wording = await _begin_attempt(context, message, drop)
     if wording is None:
         return
 
@@ -88,24 +91,31 @@ async def _deliver_message(runtime: Runtime, message_id: UUID) -> None:
             .filter_by(id=message_id, attempt_count=message.attempt_count)
             .values(status=status, next_attempt_at=context.now + retry_delay)
         )
+        if status is MessageStatus.FAILED:
+            await _publish_invite_status(context, message, drop)
 
 
-async def _begin_attempt(context: Context, message: OutboxMessage) -> Wording | None:
+async def _begin_attempt(context: Context, message: OutboxMessage, drop: Drop) -> Wording | None:
     """Return the wording to send, or None after suppressing or postponing `message`."""
-    statement = select_drop_summaries().where(Drop.id == message.drop_id)
-    drop = (await context.session.scalars(statement)).one()
     if is_obsolete(message, drop):
         message.status = MessageStatus.SUPPRESSED
         return None
-    if message.attempt_count == 0 and (delay := await _reserve_quota(context, message, drop)):
-        message.next_attempt_at = context.now + delay
-        return None
+    if message.attempt_count == 0:
+        if delay := await _reserve_quota(context, message, drop):
+            message.next_attempt_at = context.now + delay
+            return None
+        await _publish_invite_status(context, message, drop)
     # The sender can observe the steps up to here, so the addressee's choices apply after them.
     message.attempt_count += 1
     if await is_declined(context, message, drop):
         message.status = MessageStatus.SUPPRESSED
         return None
     return build_wording(message, drop, context.now)
+
+
+async def _publish_invite_status(context: Context, message: OutboxMessage, drop: Drop) -> None:
+    if message.is_invite:
+        await publish_event(context, drop.sender_id, EventType.DROP_CHANGED, drop.id)
 
 
 async def _reserve_quota(context: Context, message: OutboxMessage, drop: Drop) -> timedelta | None:

@@ -18,6 +18,8 @@ INVITES_PER_SENDER = RateLimit("invites_per_sender", 100, timedelta(days=1))
 INVITE_COPIES_PER_RECIPIENT = RateLimit("invite_copies_per_recipient", 5, timedelta(days=1))
 REPLY_MESSAGES_PER_THREAD = RateLimit("reply_messages_per_thread", 1, timedelta(hours=1))
 
+# These concern the addressee's own money, which a block leaves usable.
+EVENTS_EXEMPT_FROM_BLOCKS = (NotificationEvent.EXPIRING, NotificationEvent.REFUNDED)
 SUBADDRESS_TAG = re.compile(r"\+[^@]*(?=@)")
 
 
@@ -50,7 +52,7 @@ def build_invite_rate_limits(drop: Drop) -> dict[RateLimit, str]:
 def build_rate_limits(message: OutboxMessage, drop: Drop) -> dict[RateLimit, str]:
     """Return each limit that `message` counts against, with its key."""
     match message.event:
-        case NotificationEvent.RECEIVED if message.user_id is None:
+        case NotificationEvent.RECEIVED if message.is_invite:
             return build_invite_rate_limits(drop)
         case NotificationEvent.RECEIVED:
             return {INVITE_COPIES_PER_RECIPIENT: f"{drop.sender_id}:{message.user_id}"}
@@ -71,6 +73,7 @@ async def is_declined(context: Context, message: OutboxMessage, drop: Drop) -> b
         return True
     if await is_muted(context, owner.id, message.event, message.address):
         return True
-    # A gift that arrived before the block stays usable, so its expiry reminders are still sent.
-    is_unsolicited = message.user_id is None or message.event is NotificationEvent.RECEIVED
-    return is_unsolicited and await has_blocked(context, owner.id, drop.sender_id)
+    if message.user_id and message.event in EVENTS_EXEMPT_FROM_BLOCKS:
+        return False
+    other_user_id = drop.recipient_user_id if owner.id == drop.sender_id else drop.sender_id
+    return other_user_id is not None and await has_blocked(context, owner.id, other_user_id)

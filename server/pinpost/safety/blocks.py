@@ -13,8 +13,8 @@ from pinpost.runtime import Context
 from pinpost.safety.models import UserBlock
 from pinpost.safety.participants import get_other_participant_id
 from pinpost.safety.schemas import BlockedPerson
-from pinpost.users.addresses import hash_address
 from pinpost.users.models import User
+from pinpost.users.service import find_deleted_user
 
 
 async def block_person(context: Context, blocker_id: UUID, drop_id: UUID) -> UserBlock:
@@ -52,19 +52,15 @@ async def list_blocked_people(
 
 async def transfer_blocks_from_deleted_account(context: Context, user_id: UUID, phone: str) -> None:
     """Keep `user_id` blocked by those who blocked the last deleted account with `phone`."""
-    deleted_user_id = (
-        select(User.id)
-        .where(User.deleted_phone_hash == hash_address(context.settings, phone))
-        .order_by(User.deleted_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
+    deleted_user = await find_deleted_user(context, phone)
+    if deleted_user is None:
+        return
     newer_block = aliased(UserBlock)
     is_already_blocked = exists().where(
         newer_block.blocker_id == UserBlock.blocker_id, newer_block.user_id == user_id
     )
     await context.session.execute(
         update(UserBlock)
-        .where(UserBlock.user_id == deleted_user_id, ~is_already_blocked)
+        .where(UserBlock.user_id == deleted_user.id, ~is_already_blocked)
         .values(user_id=user_id)
     )

@@ -29,6 +29,16 @@ async def find_user_by_address(context: Context, address: str) -> User | None:
     )
 
 
+async def find_deleted_user(context: Context, phone: str) -> User | None:
+    """Return the most recently deleted user who had `phone`."""
+    return await context.session.scalar(
+        select(User)
+        .where(User.deleted_phone_hash == hash_address(context.settings, phone))
+        .order_by(User.deleted_at.desc())
+        .limit(1)
+    )
+
+
 async def is_phone_suspended(context: Context, phone: str) -> bool:
     """Include deleted accounts, so that deleting one before its suspension does not evade it."""
     phone_hash = hash_address(context.settings, phone)

@@ -152,7 +152,7 @@ async def test_request_is_not_paid_after_its_topup_was_returned(runtime, sender,
 
 
 async def test_request_of_a_suspended_user_is_not_paid(runtime, sender, request_id):
-    await run_command(runtime, "accounts", "suspend", sender.user_id, "--reason", "Fraud")
+    await run_command(runtime, "users", "suspend", sender.user_id, "--reason", "Fraud")
 
     result = await record_payment(runtime, "record-request", request_id)
 

@@ -8,7 +8,7 @@
   <h1>No more {{ messages }} about gifts</h1>
   <p>We’ll only write to <strong>{{ masked_address }}</strong> when someone asks for a code.</p>
 </section>
-<p class="card">Gifts sent to you still wait safely in the Pinpost app.</p>
+<p class="secondary centered">Gifts sent to you still wait safely in the Pinpost app.</p>
 <form method="post" action="/u/{{ token }}/undo">
   <button class="button">Turn {{ messages }} back on</button>
 </form>
