@@ -3,9 +3,9 @@
 import asyncio
 from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
-from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
+from typing import NamedTuple
 
 import numpy as np
 import pyarrow as pa
@@ -29,8 +29,7 @@ WHOLE_NAME_WEIGHT = 20
 PRIMARY_NAME_WEIGHT = 100
 
 
-@dataclass(frozen=True)
-class City:
+class City(NamedTuple):
     id: int
     name: str
     # The abbreviation of the state, for cities in the United States. Otherwise empty.
@@ -61,7 +60,7 @@ class CityIndex:
         self._radii = np.maximum(radii.round(-2), MIN_RADIUS_METERS).astype(int)
         self._country_codes = table["country_code"].to_numpy().astype("U2")
         self.known_country_codes = frozenset(table["country_code"].unique().to_pylist())
-        self._tree = KDTree(convert_to_cartesian(np.column_stack([table["lat"], table["lon"]])))
+        self._tree = KDTree(convert_to_cartesian(table["lat"], table["lon"]))
         self._table = table.drop_columns("search_names").append_column(
             "radius_meters", pa.array(self._radii)
         )
@@ -95,7 +94,7 @@ class CityIndex:
 
     def list_nearest(self, point: Point, limit: int) -> list[City]:
         """Return the city that encloses `point`, then the others by distance."""
-        _, rows = self._tree.query(convert_to_cartesian([point]), k=limit)
+        _, rows = self._tree.query(convert_to_cartesian(*point), k=limit)
         cities = self.find_enclosing([point], [""]) + self._read_cities(rows.ravel())
         return list(dict.fromkeys(cities))[:limit]
 
@@ -105,7 +104,7 @@ class CityIndex:
         A city in the point's country is preferred. An unknown country is an empty string.
         """
         distances, rows = self._tree.query(
-            convert_to_cartesian(points), k=ENCLOSING_CANDIDATE_COUNT
+            convert_to_cartesian(*zip(*points, strict=True)), k=ENCLOSING_CANDIDATE_COUNT
         )
         candidate_countries = self._country_codes[rows]
         known_countries = np.array(country_codes)
@@ -129,7 +128,8 @@ class CityIndex:
         return np.asarray(pc.unique(rows[np.argsort(-scores, kind="stable")]))
 
     def _read_cities(self, rows: ArrayLike) -> list[City]:
-        return [City(**fields) for fields in self._table.take(rows).to_pylist()]
+        table = self._table.take(rows)
+        return list(map(City, *(table[field].to_numpy().tolist() for field in City._fields)))
 
 
 @cache

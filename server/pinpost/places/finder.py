@@ -14,9 +14,11 @@ from pinpost.places.geometry import (
     list_surrounding_cells,
 )
 from pinpost.places.models import Place, PlaceCategory
+from pinpost.places.vocabulary import TermQuery
 
 RESULT_LIMIT = 25
-UNLOCATED_CANDIDATE_LIMIT = 1_000
+# Up to this many matches are fetched at once and sorted.
+CANDIDATE_LIMIT = 1_000
 WORLD_RADIUS_METERS = CELL_SIZES_METERS[-1]
 
 TERM_CONDITION = "search_terms @@ CAST(:tsquery AS tsquery)"
@@ -34,7 +36,7 @@ CHORD_METERS = f"""
 # Widens the radius one grid level at a time, until it contains RESULT_LIMIT matches.
 SELECT_NEAREST = f"""
     WITH RECURSIVE attempts (level, ids) AS (
-        SELECT 0, CAST(ARRAY[] AS text[])
+        SELECT CAST(:first_level AS integer), CAST(ARRAY[] AS text[])
         UNION ALL
         SELECT level + 1, ARRAY(
             SELECT id FROM places
@@ -55,7 +57,7 @@ SELECT_NEAREST = f"""
 # The shortest name has the fewest words that the query did not ask for.
 SELECT_UNLOCATED = f"""
     SELECT * FROM (
-        SELECT * FROM places WHERE {MATCH_CONDITION} LIMIT {UNLOCATED_CANDIDATE_LIMIT}
+        SELECT * FROM places WHERE {MATCH_CONDITION} LIMIT {CANDIDATE_LIMIT}
     ) AS candidates
     ORDER BY owner_id NULLS LAST, length(name), id LIMIT {RESULT_LIMIT}
 """
@@ -70,15 +72,18 @@ class PlaceFinder:
     category: PlaceCategory | None
 
     async def find_matches(
-        self, tsquery: str, origin: Point | None, radius_meters: int = WORLD_RADIUS_METERS
+        self, query: TermQuery, origin: Point | None, radius_meters: int = WORLD_RADIUS_METERS
     ) -> list[Place]:
-        """Return the matches nearest to `origin`. An empty `tsquery` matches every place."""
+        """Return the matches nearest to `origin`."""
+        if query.max_match_count == 0:
+            return []
         if origin is None:
-            return await self._fetch_places(SELECT_UNLOCATED, tsquery)
+            return await self._fetch_places(SELECT_UNLOCATED, query.tsquery)
         last_level = bisect_left(CELL_SIZES_METERS, radius_meters)
         return await self._fetch_places(
             SELECT_NEAREST,
-            tsquery,
+            query.tsquery,
+            first_level=last_level if query.max_match_count <= CANDIDATE_LIMIT else 0,
             lat=origin.lat,
             lon=origin.lon,
             cells=list_surrounding_cells(origin),

@@ -5,6 +5,7 @@ Cartesian cells need no special case at the poles or the antimeridian.
 
 import itertools
 import math
+from collections.abc import Sequence
 from typing import NamedTuple
 
 import numpy as np
@@ -24,16 +25,16 @@ class Point(NamedTuple):
     lon: float
 
 
-def convert_to_cartesian(points: ArrayLike) -> NDArray[np.float64]:
-    """Return one (x, y, z) row in meters for each (lat, lon) row of `points`."""
-    lat, lon = np.radians(np.asarray(points, dtype=np.float64)).T
+def convert_to_cartesian(lats: ArrayLike, lons: ArrayLike) -> NDArray[np.float64]:
+    """Return one (x, y, z) row in meters for each pair of degrees."""
+    lat, lon = np.radians(lats), np.radians(lons)
     directions = [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
     return np.column_stack([EARTH_RADIUS_METERS * direction for direction in directions])
 
 
 def compute_chord_meters(start: Point, end: Point) -> float:
     """Return the straight-line distance, which sorts like the great-circle distance."""
-    return math.dist(*convert_to_cartesian([start, end]))
+    return math.dist(*convert_to_cartesian([start.lat, end.lat], [start.lon, end.lon]))
 
 
 def compute_distance_meters(start: Point, end: Point) -> float:
@@ -43,9 +44,9 @@ def compute_distance_meters(start: Point, end: Point) -> float:
     return diameter_meters * math.asin(min(compute_chord_meters(start, end) / diameter_meters, 1))
 
 
-def compute_grid_cells(points: ArrayLike) -> NDArray[np.int64]:
+def compute_grid_cells(points: Sequence[Point]) -> NDArray[np.int64]:
     """Return the id of the cell that contains each point, with shape (points, levels)."""
-    positions = convert_to_cartesian(points)[:, np.newaxis, :]
+    positions = convert_to_cartesian(*zip(*points, strict=True))[:, np.newaxis, :]
     indexes = np.floor(positions / np.array(CELL_SIZES_METERS)[:, np.newaxis]).astype(np.int64)
     cells: NDArray[np.int64] = indexes @ AXIS_STRIDES + LEVEL_OFFSETS
     return cells

@@ -72,6 +72,8 @@ class SearchTerm(Base):
     __tablename__ = "search_terms"
 
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # Approximate: it only chooses the search plan.
+    place_count: Mapped[int] = mapped_column(BigInteger, server_default="1")
 
 
 class Favorite(Base):

@@ -10,11 +10,12 @@ from pinpost.places.geometry import Point, compute_chord_meters
 from pinpost.places.models import Place
 from pinpost.places.schemas import PlaceQuery
 from pinpost.places.text import split_words
-from pinpost.places.tsquery import build_exact_tsquery, build_fuzzy_tsquery
+from pinpost.places.vocabulary import MATCH_ALL, Vocabulary
 from pinpost.runtime import Context
 
 STOP_WORDS = frozenset({"and", "at", "in", "near", "the"})
 NEARBY_RADIUS_METERS = 50_000
+MAX_WORD_COUNT = 12
 MAX_CITY_WORD_COUNT = 4
 # Many ordinary words are also the name of a small town ("Burger King").
 MAJOR_CITY_POPULATION = 100_000
@@ -49,33 +50,39 @@ def sort_by_distance(places: list[Place], origin: Point | None) -> list[Place]:
     return sorted(places, key=lambda place: compute_chord_meters(origin, place.point))
 
 
+def remove_duplicates(places: list[Place]) -> list[Place]:
+    return list(dict.fromkeys(places))
+
+
 def is_nearby(place: Place, origin: Point | None) -> bool:
     return origin is None or compute_chord_meters(origin, place.point) <= NEARBY_RADIUS_METERS
 
 
 async def search_places(context: Context, user_id: UUID, query: PlaceQuery) -> list[Place]:
     """Return the exact matches and, if none is nearby, the fuzzy ones; each nearest first."""
-    session, origin = context.session, query.point
-    finder = PlaceFinder(session, user_id, query.category)
-    all_words = split_words(query.q)
+    origin = query.point
+    finder = PlaceFinder(context.session, user_id, query.category)
+    all_words = split_words(query.q)[:MAX_WORD_COUNT]
     if not all_words:
-        return [] if query.q.strip() else await finder.find_matches("", origin)
+        return [] if query.q.strip() else await finder.find_matches(MATCH_ALL, origin)
     words = remove_stop_words(all_words) or all_words
     phrase = find_city_phrase(await get_city_index(), all_words)
+    vocabulary = Vocabulary(context.session, words)
 
-    exact = await finder.find_matches(await build_exact_tsquery(session, words), origin)
+    await vocabulary.load_completions()
+    exact = await finder.find_matches(vocabulary.build_exact_query(words), origin)
     if phrase and phrase.city.population >= MAJOR_CITY_POPULATION:
-        tsquery = await build_exact_tsquery(session, phrase.other_words)
-        exact += await finder.find_matches(tsquery, phrase.city.point, phrase.city.radius_meters)
+        term_query = vocabulary.build_exact_query(phrase.other_words)
+        exact += await finder.find_matches(term_query, phrase.city.point, phrase.city.radius_meters)
         exact = sort_by_distance(exact, origin)
+    if exact and is_nearby(exact[0], origin):
+        return remove_duplicates(exact)
 
-    fuzzy: list[Place] = []
-    if not exact or not is_nearby(exact[0], origin):
-        radius_meters = NEARBY_RADIUS_METERS if exact else WORLD_RADIUS_METERS
-        tsquery = await build_fuzzy_tsquery(session, words)
-        fuzzy = await finder.find_matches(tsquery, origin, radius_meters)
+    await vocabulary.load_corrections()
+    radius_meters = NEARBY_RADIUS_METERS if exact else WORLD_RADIUS_METERS
+    fuzzy = await finder.find_matches(vocabulary.build_fuzzy_query(words), origin, radius_meters)
     if phrase and not exact:
-        tsquery = await build_fuzzy_tsquery(session, phrase.other_words)
-        fuzzy += await finder.find_matches(tsquery, phrase.city.point, phrase.city.radius_meters)
+        term_query = vocabulary.build_fuzzy_query(phrase.other_words)
+        fuzzy += await finder.find_matches(term_query, phrase.city.point, phrase.city.radius_meters)
         fuzzy = sort_by_distance(fuzzy, origin)
-    return list(dict.fromkeys(exact + fuzzy))
+    return remove_duplicates(exact + fuzzy)

@@ -21,7 +21,6 @@ ACCENT_OR_FORMAT_CHARACTER = regex.compile(r"[\p{Mn}\p{Cf}]")
 NON_ASCII_LATIN_LETTER = regex.compile(r"[\p{Latin}--\p{ASCII}]", regex.VERSION1)
 
 MAX_TERM_LENGTH = 40
-MIN_CORRECTABLE_LENGTH = 3
 ALPHABET_BLOCK_SIZE = 128
 
 
@@ -82,8 +81,7 @@ def generate_single_edits(term: str) -> set[str]:
 
     New letters come from the Unicode block of the term's highest code point.
     """
-    if len(term) < MIN_CORRECTABLE_LENGTH:
-        return set()
+    term = term[:MAX_TERM_LENGTH]
     letters = list_block_letters(ord(max(term)) // ALPHABET_BLOCK_SIZE)
     edits: set[str] = set()
     for index in range(len(term) + 1):

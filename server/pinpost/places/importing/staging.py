@@ -87,16 +87,20 @@ MERGE_PLACES = f"""
         ORDER BY staged.grid_cells[5], staged.grid_cells[3], staged.grid_cells[1]
         ON CONFLICT (id) DO UPDATE
         SET {", ".join(f"{column} = excluded.{column}" for column in StagedPlace._fields[1:])}
-        RETURNING xmax = 0 AS is_new
+        RETURNING xmax = 0 AS is_new, search_terms
+    ), counted_terms AS (
+        INSERT INTO search_terms (term, place_count)
+        SELECT term, count(*) FROM (
+            SELECT unnest(tsvector_to_array(search_terms)) COLLATE "C" AS term FROM merged
+        ) AS terms
+        GROUP BY term ORDER BY term
+        ON CONFLICT (term) DO UPDATE
+        SET place_count = search_terms.place_count + excluded.place_count
     )
     SELECT count(*) FILTER (WHERE is_new), count(*) FILTER (WHERE NOT is_new) FROM merged
 """
-UPDATE_SEARCH_INDEX = """
+OPTIMIZE_FOR_SEARCH = """
     SELECT gin_clean_pending_list('ix_places_search_terms_grid_cells');
-    INSERT INTO search_terms
-        SELECT DISTINCT unnest(tsvector_to_array(search_terms)) COLLATE "C" AS term
-        FROM staged_places ORDER BY term
-        ON CONFLICT DO NOTHING;
     ANALYZE places, search_terms
 """
 
@@ -131,5 +135,5 @@ async def merge_staged_places(session: AsyncSession) -> tuple[int, int]:
         )
     added_count, updated_count = (await session.execute(text(MERGE_PLACES))).one()
     if added_count or updated_count:
-        await session.execute(text(UPDATE_SEARCH_INDEX))
+        await session.execute(text(OPTIMIZE_FOR_SEARCH))
     return added_count, updated_count
