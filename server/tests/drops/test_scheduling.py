@@ -1,12 +1,13 @@
 import asyncio
 from datetime import datetime, timedelta
+from uuid import uuid4
 
 import pytest
 
 from pinpost.drops.jobs import deliver_due_drops
 from tests.support.clients import read_error, read_json
 from tests.support.drop_actions import DROP_LIFETIME, collect_new_messages, post_cancel
-from tests.support.drops import create_draft, create_sent_drop, get_drop, post_send
+from tests.support.drops import create_draft, create_sent_drop, get_drop, list_drops, post_send
 from tests.support.ledger import get_balance_cents
 from tests.support.published_events import capture_event_types
 
@@ -42,6 +43,31 @@ async def test_send_rejects_a_time_outside_the_next_year(runtime, clock, sender,
 
     assert read_error(await post_send(sender, draft)) == (422, "invalid_delivery_time")
     assert await get_balance_cents(runtime, sender) == 10_000
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/drops/{id}"),
+        ("GET", "/drops/{id}/replies"),
+        ("POST", "/drops/{id}/open"),
+        ("GET", "/invites/{id}"),
+        ("GET", "/d/{id}"),
+    ],
+)
+async def test_drop_looks_nonexistent_before_delivery(recipient, drop, method, path):
+    unknown_id = str(uuid4())
+    expected_response = await recipient.request(method, path.format(id=unknown_id))
+
+    response = await recipient.request(method, path.format(id=drop["id"]))
+
+    assert response.status_code == expected_response.status_code
+    assert response.text.replace(drop["id"], unknown_id) == expected_response.text
+
+
+async def test_drop_is_not_listed_before_delivery(recipient, drop):
+    assert await list_drops(recipient, "recipient") == []
+    assert await list_drops(recipient, "recipient", status="scheduled") == []
 
 
 async def test_recipient_gets_no_event_before_delivery(runtime, clock, sender, recipient):

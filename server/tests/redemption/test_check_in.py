@@ -2,34 +2,28 @@ import asyncio
 import logging
 
 import pytest
-from sqlalchemy import select
 
-from pinpost.database import Base
 from tests.support.clients import read_error, read_json
+from tests.support.database_snapshot import read_all_rows
 from tests.support.drop_actions import create_distant_place, post_check_in
 from tests.support.drops import create_opened_drop
 from tests.support.ledger import get_balance_cents
 from tests.support.places import create_place
 
 
-@pytest.fixture
-async def drop(sender, recipient):
-    return await create_opened_drop(sender, recipient, amountCents=2500)
-
-
 async def test_check_in_credits_the_gift_to_the_recipient(runtime, sender, recipient, drop):
     redeemed_drop = read_json(await post_check_in(recipient, drop))
 
-    assert (redeemed_drop["status"], redeemed_drop["walletCreditCents"]) == ("redeemed", 2500)
-    assert await get_balance_cents(runtime, recipient) == 2500
-    assert await get_balance_cents(runtime, sender) == 7500
+    assert (redeemed_drop["status"], redeemed_drop["walletCreditCents"]) == ("redeemed", 4500)
+    assert await get_balance_cents(runtime, recipient) == 4500
+    assert await get_balance_cents(runtime, sender) == 5500
 
 
 async def test_concurrent_check_ins_credit_once(runtime, recipient, drop):
     responses = await asyncio.gather(post_check_in(recipient, drop), post_check_in(recipient, drop))
 
     assert [response.status_code for response in responses] == [200, 200]
-    assert await get_balance_cents(runtime, recipient) == 2500
+    assert await get_balance_cents(runtime, recipient) == 4500
 
 
 async def test_retry_succeeds_after_leaving_the_place(recipient, drop):
@@ -69,10 +63,11 @@ async def test_radius_includes_the_coordinate_error(runtime, sender, recipient):
     assert (await post_check_in(recipient, drop, distance_meters=1300)).status_code == 200
 
 
-async def test_rejection_reports_the_distance(recipient, drop):
-    response = await post_check_in(recipient, drop, distance_meters=2400)
+@pytest.mark.parametrize("distance_meters", [2400, 1_000_000])
+async def test_rejection_reports_the_distance(recipient, drop, distance_meters):
+    response = await post_check_in(recipient, drop, distance_meters=distance_meters)
 
-    assert response.json()["details"] == {"distanceMeters": 2400}
+    assert response.json()["details"] == {"distanceMeters": distance_meters}
 
 
 async def test_check_in_succeeds_across_the_antimeridian(runtime, sender, recipient):
@@ -84,11 +79,11 @@ async def test_check_in_succeeds_across_the_antimeridian(runtime, sender, recipi
 
 async def test_check_in_succeeds_at_a_partner_venue(runtime, sender, recipient):
     place = await create_place(runtime, id="test:partner", is_partner=True)
-    drop = await create_opened_drop(sender, recipient, placeId=place.id, amountCents=2500)
+    drop = await create_opened_drop(sender, recipient, placeId=place.id, amountCents=4500)
 
     await post_check_in(recipient, drop)
 
-    assert await get_balance_cents(runtime, recipient) == 2500
+    assert await get_balance_cents(runtime, recipient) == 4500
 
 
 async def test_code_is_accepted_in_lower_case_with_separators(recipient, drop):
@@ -120,9 +115,7 @@ async def test_invalid_reading_is_rejected(recipient, drop, fields):
 async def test_reading_is_not_stored(runtime, recipient, drop):
     read_json(await post_check_in(recipient, drop, lat=40.850123))
 
-    async with runtime.begin_transaction() as context:
-        for table in Base.metadata.sorted_tables:
-            assert "40.85" not in str((await context.session.execute(select(table))).all())
+    assert "40.85" not in str(await read_all_rows(runtime))
 
 
 async def test_reading_is_not_logged(recipient, drop, caplog):

@@ -13,11 +13,6 @@ from tests.support.drops import create_opened_drop, create_sent_drop, list_drops
 
 
 @pytest.fixture
-async def drop(sender, recipient):
-    return await create_opened_drop(sender, recipient)
-
-
-@pytest.fixture
 async def new_place(runtime):
     return await create_distant_place(runtime)
 
