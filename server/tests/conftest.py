@@ -11,9 +11,10 @@ from dev.providers import create_fake_providers
 from dev.settings import DevSettings
 from dev.users import create_funded_user
 from pinpost.auth.sessions import create_session_token
-from pinpost.database import Base, migrate_database
+from pinpost.database import migrate_database
 from pinpost.users.models import KycStatus
 from tests.support.clients import BASE_URL, UserClient
+from tests.support.database import delete_all_rows
 from tests.support.places import create_place
 
 START_TIME = datetime(2027, 3, 10, 15, 30, tzinfo=UTC)
@@ -32,11 +33,7 @@ def database_url():
 @pytest.fixture
 def settings(database_url, tmp_path):
     """Settings with an empty database. Tests commit for real, so that they can race."""
-    with psycopg.connect(database_url) as connection:
-        tables = reversed(Base.metadata.sorted_tables)
-        connection.execute("ALTER TABLE wallet_transactions DISABLE TRIGGER USER")
-        connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
-        connection.execute("ALTER TABLE wallet_transactions ENABLE TRIGGER USER")
+    delete_all_rows(database_url)
     return DevSettings(
         database_url=database_url, media_directory=tmp_path / "media", public_url=BASE_URL
     )

@@ -79,15 +79,15 @@ def _build_gift(transaction: WalletTransaction, drop: Drop) -> TransactionGift:
         counterparty_name=counterparty_name,
         place_name=place.name if place else None,
         is_donation=is_donation,
-        refund_reason=_get_refund_reason(transaction, drop, is_donation) if is_refund else None,
+        refund_reason=_get_refund_reason(drop) if is_refund else None,
     )
 
 
-def _get_refund_reason(refund: WalletTransaction, drop: Drop, is_donation: bool) -> RefundReason:
+def _get_refund_reason(drop: Drop) -> RefundReason:
     if drop.status is DropStatus.CANCELLED:
         return RefundReason.CANCELLED
-    if drop.expires_at and drop.expires_at <= refund.created_at:
-        return RefundReason.EXPIRED
-    if is_donation and drop.opened_at and drop.opened_at <= refund.created_at:
+    if drop.redeemed_at:
         return RefundReason.DONATION_UNPAID
-    return RefundReason.ENDED_EARLY
+    if drop.refunded_at and drop.expires_at and drop.refunded_at < drop.expires_at:
+        return RefundReason.ENDED_EARLY
+    return RefundReason.EXPIRED

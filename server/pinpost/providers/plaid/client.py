@@ -77,7 +77,10 @@ class PlaidClient:
             "secret": self.settings.secret.get_secret_value(),
             "plaidVersion": "2020-09-14",
         }
-        return PlaidApi(plaid.ApiClient(plaid.Configuration(self.settings.url, api_key)))
+        configuration = plaid.Configuration(host=self.settings.url, api_key=api_key)
+        # Callers retry. Retries in urllib3 would multiply `timeout_seconds`.
+        configuration.retries = 0
+        return PlaidApi(plaid.ApiClient(configuration))
 
 
 def _convert_error(error: plaid.ApiException) -> ApiError:

@@ -44,11 +44,7 @@ def select_wrong_participants() -> Executable:
     is_recipient = WalletTransaction.user_id == Drop.recipient_user_id
     is_place = WalletTransaction.place_id == Place.id
     is_charity = Place.category == PlaceCategory.CHARITY
-    # A refunded donation keeps its payout, which a reversal offsets.
-    is_payee = case(
-        (is_charity, is_place),
-        else_=(Drop.status == DropStatus.REDEEMED) & (is_place | is_recipient),
-    )
+    is_payee = Drop.redeemed_at.is_not(None) & (is_place | (is_recipient & ~is_charity))
     is_expected_owner = case(
         (WalletTransaction.type == TransactionType.REDEMPTION_PAYOUT, is_payee),
         (WalletTransaction.type == TransactionType.REVERSAL, is_place & is_charity),
