@@ -4,15 +4,16 @@ The input is the GeoNames (https://www.geonames.org, CC BY 4.0) export of that n
 """
 
 import csv
+from functools import cache
 from pathlib import Path
 
 import pyarrow as pa
 import pyarrow.parquet as pq
+import pycountry
 import typer
-from phonenumbers.geodata.locale import LOCALE_DATA
 
 from pinpost.places.cities import CITIES_PATH
-from pinpost.places.text import normalize_name
+from pinpost.places.text import fold_name
 
 GEONAMES_COLUMNS = (
     *("id", "name", "ascii_name", "alternate_names", "lat", "lon", "feature_class"),
@@ -22,7 +23,15 @@ GEONAMES_COLUMNS = (
 # Sections of a city, and historical, abandoned or destroyed settlements.
 EXCLUDED_FEATURE_CODES = {"PPLX", "PPLH", "PPLCH", "PPLQ", "PPLW"}
 MIN_POPULATION_FOR_ALTERNATE_NAMES = 30_000
-MISSING_COUNTRY_NAMES = {"XK": "Kosovo"}
+# Where ISO 3166 has no entry, or only a formal name.
+COUNTRY_NAME_OVERRIDES = {
+    "CD": "DR Congo",
+    "FM": "Micronesia",
+    "PS": "Palestine",
+    "RU": "Russia",
+    "VA": "Vatican City",
+    "XK": "Kosovo",
+}
 CREDIT = "GeoNames (https://www.geonames.org), CC BY 4.0. Filtered, rounded and normalized."
 
 
@@ -39,17 +48,28 @@ def list_search_names(row: dict[str, str]) -> list[str]:
             if (name == initials and len(name) > 2)
             or not (name.isascii() and (name.isupper() or name.islower()))
         ]
-    return list(dict.fromkeys(filter(None, map(normalize_name, names))))
+    return list(dict.fromkeys(filter(None, map(fold_name, names))))
+
+
+@cache
+def get_country_name(country_code: str) -> str:
+    if country_code in COUNTRY_NAME_OVERRIDES:
+        return COUNTRY_NAME_OVERRIDES[country_code]
+    country = pycountry.countries.lookup(country_code)
+    return str(dict(country).get("common_name", country.name))
 
 
 def build_city(row: dict[str, str]) -> dict[str, object]:
     country_code = row["country_code"]
+    # Outside the United States, GeoNames has region codes of its own.
+    region = row["admin1"] if country_code == "US" else ""
     return {
         "id": int(row["id"]),
         "name": row["name"],
-        "region": row["admin1"] if country_code == "US" else "",
+        "region": region,
+        "region_name": region and pycountry.subdivisions.lookup(f"US-{region}").name,
         "country_code": country_code,
-        "country_name": MISSING_COUNTRY_NAMES.get(country_code) or LOCALE_DATA[country_code]["en"],
+        "country_name": get_country_name(country_code),
         "time_zone": row["time_zone"],
         "lat": round(float(row["lat"]), 3),
         "lon": round(float(row["lon"]), 3),

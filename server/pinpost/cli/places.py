@@ -1,16 +1,19 @@
 """`pinpost places`: import place data."""
 
+import gc
 from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
 from rich.console import Console
 
+from pinpost.audit_log.service import record_operator_action
 from pinpost.cli.output import print_message
-from pinpost.cli.runner import run_with_runtime
+from pinpost.cli.runner import run_in_transaction
 from pinpost.places.importing.records import PlaceImportError
 from pinpost.places.importing.service import ImportReport, import_places
 from pinpost.places.models import PlaceCategory
+from pinpost.runtime import Context
 
 app = typer.Typer(no_args_is_help=True, help="Import restaurants, activities and charities.")
 
@@ -44,12 +47,18 @@ def import_file(
     ] = None,
 ) -> None:
     """Add or update places from OpenStreetMap PBF, Overpass JSON, Overture Parquet or CSV."""
-    try:
+
+    async def import_with_progress(context: Context) -> ImportReport:
         with Console(stderr=True).status("Reading") as status:
-            report = run_with_runtime(
-                command_context,
-                lambda runtime: import_places(runtime, file, category, status.update),
-            )
+            report = await import_places(context, file, category, status.update)
+        if changed_count := report.added_count + report.updated_count:
+            record_operator_action(context, "import_places", file=file.name, count=changed_count)
+        return report
+
+    # Otherwise every full collection during the import scans all loaded modules again.
+    gc.freeze()
+    try:
+        report = run_in_transaction(command_context, import_with_progress)
     except PlaceImportError as error:
         abort_import(file, str(error))
     print_report(report)

@@ -15,7 +15,12 @@ from numpy.typing import ArrayLike, NDArray
 from pykdtree.kdtree import KDTree
 
 from pinpost.places.geometry import Point, convert_to_cartesian
-from pinpost.places.text import normalize_name, split_words
+from pinpost.places.text import (
+    MIN_CORRECTABLE_LENGTH,
+    fold_name,
+    generate_single_edits,
+    split_words,
+)
 
 CITIES_PATH = Path(__file__).parent.parent / "data" / "cities.parquet"
 
@@ -32,8 +37,9 @@ PRIMARY_NAME_WEIGHT = 100
 class City(NamedTuple):
     id: int
     name: str
-    # The abbreviation of the state, for cities in the United States. Otherwise empty.
+    # The state's abbreviation and name, for cities in the United States. Otherwise empty.
     region: str
+    region_name: str
     country_code: str
     country_name: str
     time_zone: str
@@ -47,8 +53,8 @@ class City(NamedTuple):
         return Point(self.lat, self.lon)
 
     def is_in_area(self, prefix: str) -> bool:
-        areas = (self.region, self.country_code, self.country_name)
-        return any(normalize_name(area).startswith(prefix) for area in areas)
+        areas = (self.region, self.region_name, self.country_code, self.country_name)
+        return any(fold_name(area).startswith(prefix) for area in areas)
 
 
 class CityIndex:
@@ -77,20 +83,26 @@ class CityIndex:
         row = pc.index(self._table["id"], city_id).as_py()
         return self._read_cities([row])[0] if row >= 0 else None
 
-    def find_by_name(self, normalized_name: str) -> City | None:
-        """Return the best-ranked city that has `normalized_name` in any language."""
-        rows = self._rank_rows(normalized_name, normalized_name)
+    def find_by_name(self, folded_name: str) -> City | None:
+        """Return the best-ranked city that has `folded_name` in any language."""
+        rows = self._rank_rows(folded_name, folded_name)
         return self._read_cities(rows[:1])[0] if len(rows) else None
 
     def search_by_prefix(self, query: str, limit: int) -> list[City]:
-        """Match a name prefix, optionally followed by a state or country ("paris tx")."""
+        """Match a name prefix, optionally followed by a state or country ("paris tx").
+
+        Failing that, match a whole name with one typo, or the longest prefix in any area.
+        """
         words = split_words(query)
+        cities_in_any_area: list[City] = []
         for word_count in range(len(words), 0, -1):
             prefix, area = " ".join(words[:word_count]), " ".join(words[word_count:])
             rows = self._rank_rows(prefix, prefix + MAX_CODE_POINT)
-            if cities := self._read_cities(rows[:QUALIFIED_CANDIDATE_COUNT]):
-                return ([city for city in cities if city.is_in_area(area)] or cities)[:limit]
-        return []
+            cities = self._read_cities(rows[:QUALIFIED_CANDIDATE_COUNT])
+            if cities_in_area := [city for city in cities if city.is_in_area(area)]:
+                return cities_in_area[:limit]
+            cities_in_any_area = cities_in_any_area or cities
+        return (self._find_misspelled(" ".join(words)) or cities_in_any_area)[:limit]
 
     def list_nearest(self, point: Point, limit: int) -> list[City]:
         """Return the city that encloses `point`, then the others by distance."""
@@ -115,6 +127,13 @@ class CityIndex:
         distinct_rows, indexes = np.unique(best_rows, return_inverse=True)
         cities = self._read_cities(distinct_rows)
         return [cities[index] for index in indexes]
+
+    def _find_misspelled(self, folded_name: str) -> list[City]:
+        if len(folded_name) < MIN_CORRECTABLE_LENGTH:
+            return []
+        edits = pa.array(generate_single_edits(folded_name))
+        rows = np.unique(self._name_rows[pc.is_in(self._sorted_names, edits)])
+        return sorted(self._read_cities(rows), key=lambda city: -city.population)
 
     def _rank_rows(self, first_name: str, last_name: str) -> NDArray[np.int64]:
         """Return the rows with a name from `first_name` to `last_name` inclusive, best first."""

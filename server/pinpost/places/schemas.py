@@ -1,11 +1,12 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, field_validator, model_validator
 
 from pinpost.places.geometry import Point
 from pinpost.places.models import PlaceCategory, RedemptionRoute
 from pinpost.schemas import RequestSchema, Schema
+from pinpost.users.fields import normalize_name
 
 MAX_NAME_LENGTH = 200
 MAX_ADDRESS_LENGTH = 300
@@ -70,15 +71,16 @@ class PlaceCreate(OptionalCoordinates):
     """Located either by `lat`, `lon` and `accuracyMeters`, or by `cityId`."""
 
     id: UUID
-    name: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
-    ]
+    name: Annotated[str, Field(max_length=MAX_NAME_LENGTH), AfterValidator(normalize_name)]
     category: Literal["restaurant", "activity"]
-    address: Annotated[
-        str, StringConstraints(strip_whitespace=True, max_length=MAX_ADDRESS_LENGTH)
-    ] = ""
+    address: str = Field(default="", max_length=MAX_ADDRESS_LENGTH)
     accuracy_meters: float = Field(default=0, ge=0, le=MAX_COORDINATE_ERROR_METERS)
     city_id: int | None = Field(default=None, ge=1, lt=2**31)
+
+    @field_validator("address")
+    @classmethod
+    def normalize_address(cls, address: str) -> str:
+        return normalize_name(address) if address.strip() else ""
 
     @model_validator(mode="after")
     def validate_location(self) -> Self:

@@ -21,6 +21,7 @@ ACCENT_OR_FORMAT_CHARACTER = regex.compile(r"[\p{Mn}\p{Cf}]")
 NON_ASCII_LATIN_LETTER = regex.compile(r"[\p{Latin}--\p{ASCII}]", regex.VERSION1)
 
 MAX_TERM_LENGTH = 40
+MIN_CORRECTABLE_LENGTH = 3
 ALPHABET_BLOCK_SIZE = 128
 
 
@@ -39,7 +40,7 @@ def split_words(text: str) -> list[str]:
     return words
 
 
-def normalize_name(name: str) -> str:
+def fold_name(name: str) -> str:
     return " ".join(split_words(name))
 
 

@@ -11,11 +11,15 @@ from typing import NamedTuple
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pinpost.places.text import generate_single_edits, is_unspaced, split_terms
+from pinpost.places.text import (
+    MIN_CORRECTABLE_LENGTH,
+    generate_single_edits,
+    is_unspaced,
+    split_terms,
+)
 
 # GIN skips through the postings of whole terms, but reads every posting of a `prefix:*`.
 MAX_COMPLETION_COUNT = 60
-MIN_CORRECTABLE_LENGTH = 3
 MAX_FUZZY_CHARACTER_COUNT = 10
 
 # The LIMITs also keep the planner from scanning the whole table.

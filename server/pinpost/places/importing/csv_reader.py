@@ -19,7 +19,7 @@ from pinpost.places.importing.records import (
 )
 from pinpost.places.models import USER_PLACE_NAMESPACE, PlaceCategory
 from pinpost.places.schemas import MAX_COORDINATE_ERROR_METERS
-from pinpost.places.text import normalize_name, split_words
+from pinpost.places.text import fold_name, split_words
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE_NUMBER = 20
@@ -95,7 +95,7 @@ def build_row_id(row: dict[str, str], point: Point) -> str:
     match = NAMESPACED_ID.fullmatch(row["id"])
     if match and match[1] != USER_PLACE_NAMESPACE:
         return build_place_id(match[1], match[2])
-    provider_id = row["id"] or f"{normalize_name(row['name'])} {point.lat:.4f} {point.lon:.4f}"
+    provider_id = row["id"] or f"{fold_name(row['name'])} {point.lat:.4f} {point.lon:.4f}"
     return build_place_id("csv", provider_id)
 
 

@@ -13,7 +13,7 @@ from pinpost.places.importing.enrichment import build_staged_places
 from pinpost.places.importing.files import read_place_file
 from pinpost.places.importing.records import ParsedRow, PlaceRecord, SkipReason, validate_record
 from pinpost.places.models import PlaceCategory
-from pinpost.runtime import Runtime
+from pinpost.runtime import Context, Runtime
 
 STARTER_PLACES_PATH = CITIES_PATH.with_name("places.csv")
 BATCH_ROW_COUNT = 5_000
@@ -62,28 +62,28 @@ def read_batch(
 
 
 async def import_places(
-    runtime: Runtime,
+    context: Context,
     path: Path,
     category: PlaceCategory | None = None,
     report_progress: Callable[[str], None] = lambda _message: None,
 ) -> ImportReport:
-    """Add or update the places in `path`. Raises PlaceImportError after changing nothing."""
-    report = ImportReport()
+    """Add or update the places in `path`, or raise PlaceImportError."""
+    session, report = context.session, ImportReport()
     rows = read_place_file(path, category)
-    async with runtime.begin_transaction() as context:
-        session = context.session
-        await staging.create_staging_table(session)
-        while (places := await asyncio.to_thread(read_batch, rows, category, report)) is not None:
-            await staging.copy_to_staging_table(session, places)
-            report_progress(f"Read {report.row_count:,} rows")
-        report_progress(f"Saving {report.imported_count:,} places")
-        for reason, statement in DELETE_STATEMENTS.items():
-            row_count, example_id = await staging.delete_staged_rows(session, statement)
-            report.record_skipped_rows(reason, row_count, example_id)
-        report.added_count, report.updated_count = await staging.merge_staged_places(session)
+    await staging.create_staging_table(session)
+    while (places := await asyncio.to_thread(read_batch, rows, category, report)) is not None:
+        await staging.copy_to_staging_table(session, places)
+        report_progress(f"Read {report.row_count:,} rows")
+
+    report_progress(f"Saving {report.imported_count:,} places")
+    for reason, statement in DELETE_STATEMENTS.items():
+        row_count, example_id = await staging.delete_staged_rows(session, statement)
+        report.record_skipped_rows(reason, row_count, example_id)
+    report.added_count, report.updated_count = await staging.merge_staged_places(session)
     return report
 
 
 async def load_bundled_places(runtime: Runtime) -> ImportReport:
     """Load the city list and upsert the starter places. Unchanged rows are not written."""
-    return await import_places(runtime, STARTER_PLACES_PATH)
+    async with runtime.begin_transaction() as context:
+        return await import_places(context, STARTER_PLACES_PATH)
