@@ -18,18 +18,22 @@ STORED_SIZE_PIXELS = (2400, 2400)
 def convert_document_photo(photo_file: BinaryIO) -> bytes:
     """Return an upright JPEG of the pixels alone, so staff never open the uploaded file."""
     try:
-        with Image.open(photo_file, formats=PHOTO_FORMATS) as photo:
-            if photo.width * photo.height > MAX_PIXELS:
-                raise Image.DecompressionBombError
-            photo.thumbnail(STORED_SIZE_PIXELS)
-            upright_photo = ImageOps.exif_transpose(photo).convert("RGB")
+        return _encode_upright_jpeg(photo_file)
     except Image.DecompressionBombError:
         raise PayloadTooLargeError(f"documentPhoto exceeds {MAX_PIXELS} pixels") from None
-    except (OSError, SyntaxError, ValueError):
+    except Exception as error:
+        # For a corrupt file Pillow raises many types, such as IndexError and struct.error.
         raise InvalidDocumentPhotoError(
             "documentPhoto is not a complete JPEG, PNG or WebP image"
-        ) from None
+        ) from error
 
+
+def _encode_upright_jpeg(photo_file: BinaryIO) -> bytes:
+    with Image.open(photo_file, formats=PHOTO_FORMATS) as photo:
+        if photo.width * photo.height > MAX_PIXELS:
+            raise Image.DecompressionBombError
+        photo.thumbnail(STORED_SIZE_PIXELS)
+        upright_photo = ImageOps.exif_transpose(photo).convert("RGB")
     upright_photo.info.clear()
     jpeg_file = BytesIO()
     upright_photo.save(jpeg_file, "JPEG", quality=85)

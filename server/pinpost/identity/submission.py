@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from pinpost.errors import NotFoundError
+from pinpost.errors import NotFoundError, UnauthorizedError
 from pinpost.identity.document_photos import convert_document_photo
 from pinpost.identity.errors import (
     IdentityAlreadyVerifiedError,
@@ -61,7 +61,9 @@ async def _store_application(
     context: Context, user_id: UUID, application: IdentityApplication
 ) -> IdentityCheck:
     user = await lock_user(context, user_id)
-    # A concurrent submission may have changed the status during the provider call.
+    # A concurrent request may have changed the account during the provider call.
+    if user.deleted_at:
+        raise UnauthorizedError(f"user_id={user.id} is deleted")
     _require_submittable_status(user)
     user.kyc_status = KycStatus.PENDING
     user.kyc_reason = None

@@ -13,6 +13,7 @@ from pinpost.statements.months import Month
 from pinpost.statements.pdf import render_statement
 from pinpost.statements.schemas import StatementSummary
 from pinpost.users.models import User
+from pinpost.users.service import lock_user
 from pinpost.wallet.models import TransactionStatus, WalletTransaction
 
 
@@ -45,6 +46,9 @@ async def get_statement_pdf(runtime: Runtime, user: User, month: Month) -> bytes
         return pdf
 
     async with runtime.begin_transaction() as context:
+        # The account may have been deleted during rendering, and the file holds its names.
+        if (await lock_user(context, user.id)).deleted_at:
+            return pdf
         await context.session.execute(
             insert(StatementFile).values(**file_key, pdf=pdf).on_conflict_do_nothing()
         )

@@ -1,9 +1,10 @@
 """A user's transactions, each with what that user may see of its Drop or transfer."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from pinpost.drops.models import Drop, DropStatus
@@ -25,16 +26,7 @@ async def list_transactions(
     month: str | None,
 ) -> ItemList[TransactionPublic]:
     """List newest first. As on a statement, a settled transaction is in its settlement month."""
-    statement = (
-        select(WalletTransaction)
-        .where(WalletTransaction.user_id == user_id)
-        .options(
-            selectinload(WalletTransaction.drop).options(
-                joinedload(Drop.sender), joinedload(Drop.place), joinedload(Drop.moved_place)
-            ),
-            selectinload(WalletTransaction.transfer).joinedload(Transfer.bank_link),
-        )
-    )
+    statement = _select_transactions(user_id)
     if types:
         statement = statement.where(WalletTransaction.type.in_(types))
     if month:
@@ -46,6 +38,31 @@ async def list_transactions(
         page_request,
         sort_columns=(WalletTransaction.created_at, WalletTransaction.id),
         build_item=_build_transaction,
+    )
+
+
+async def list_settled_transactions(
+    context: Context, user_id: UUID, *, start_time: datetime, end_time: datetime
+) -> list[TransactionPublic]:
+    """List in order of settlement, from `start_time` up to but excluding `end_time`."""
+    statement = (
+        _select_transactions(user_id)
+        .where(WalletTransaction.settled_at >= start_time, WalletTransaction.settled_at < end_time)
+        .order_by(WalletTransaction.sequence_number)
+    )
+    return [_build_transaction(row) for row in await context.session.scalars(statement)]
+
+
+def _select_transactions(user_id: UUID) -> Select[WalletTransaction]:
+    return (
+        select(WalletTransaction)
+        .where(WalletTransaction.user_id == user_id)
+        .options(
+            selectinload(WalletTransaction.drop).options(
+                joinedload(Drop.sender), joinedload(Drop.place), joinedload(Drop.moved_place)
+            ),
+            selectinload(WalletTransaction.transfer).joinedload(Transfer.bank_link),
+        )
     )
 
 
