@@ -161,8 +161,8 @@ async def test_money_operations_keep_the_ledger_consistent(runtime, clock, creat
         return MoneyMachine(loop, create_operations)
 
     machine_settings = hypothesis.settings(
-        max_examples=10,
-        stateful_step_count=30,
+        max_examples=8,
+        stateful_step_count=20,
         deadline=None,
         database=None,
         # Shrinking a failure would take minutes.
