@@ -9,6 +9,7 @@ from pinpost.pagination import ItemList
 from pinpost.statements import service
 from pinpost.statements.months import Month
 from pinpost.statements.schemas import StatementSummary
+from pinpost.wallet.schemas import MONTH_PATTERN
 
 PDF_MEDIA_TYPE = "application/pdf"
 
@@ -30,7 +31,7 @@ async def list_statements(
 async def download_statement(
     runtime: RuntimeDependency,
     user: DetachedUser,
-    month: Annotated[str, Path(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")],
+    month: Annotated[str, Path(pattern=MONTH_PATTERN)],
 ) -> Response:
     pdf = await service.get_statement_pdf(runtime, user, Month.from_string(month))
     headers = {

@@ -8,4 +8,4 @@ class StatementSummary(Schema):
     opening_balance_cents: int
     closing_balance_cents: int
     transaction_count: int
-    is_partial: bool = Field(description='True for the current month, which is shown as "so far".')
+    is_partial: bool = Field(description='True until the month closes; shown as "so far".')

@@ -1,6 +1,7 @@
 """Monthly balances, and the storage of closed statements."""
 
 import asyncio
+from datetime import timedelta
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -15,6 +16,9 @@ from pinpost.statements.schemas import StatementSummary
 from pinpost.users.models import User
 from pinpost.users.service import lock_user
 from pinpost.wallet.models import TransactionStatus, WalletTransaction
+
+# A request that started before midnight settles in that month, and needs time to commit.
+CLOSING_DELAY = timedelta(minutes=5)
 
 
 async def list_statements(context: Context, user: User) -> list[StatementSummary]:
@@ -80,7 +84,7 @@ async def _summarize_months(context: Context, user: User) -> dict[Month, Stateme
             opening_balance_cents=balance_cents,
             closing_balance_cents=balance_cents + net_cents,
             transaction_count=transaction_count,
-            is_partial=month == current_month,
+            is_partial=context.now < month.end_time + CLOSING_DELAY,
         )
         balance_cents += net_cents
         month = month.next_month

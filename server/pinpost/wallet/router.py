@@ -7,7 +7,7 @@ from pinpost.dependencies import ContextDependency, RuntimeDependency
 from pinpost.pagination import ItemList, PageRequestDependency
 from pinpost.wallet import history, summary
 from pinpost.wallet.models import TransactionType
-from pinpost.wallet.schemas import TransactionPublic, WalletSummary
+from pinpost.wallet.schemas import MONTH_PATTERN, TransactionPublic, WalletSummary
 from pinpost.wallet.transfers.topups import list_funding_methods
 
 router = APIRouter(prefix="/wallet", tags=["wallet"])
@@ -28,6 +28,6 @@ async def list_transactions(
     types: Annotated[
         list[TransactionType] | None, Query(alias="type", max_length=len(TransactionType))
     ] = None,
-    month: Annotated[str | None, Query(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")] = None,
+    month: Annotated[str | None, Query(pattern=MONTH_PATTERN)] = None,
 ) -> ItemList[TransactionPublic]:
     return await history.list_transactions(context, user.id, page_request, types=types, month=month)

@@ -9,6 +9,8 @@ from pinpost.schemas import Schema
 from pinpost.wallet.models import TransactionStatus, TransactionType
 from pinpost.wallet.transfers.schemas import TransferPublic
 
+MONTH_PATTERN = r"^[0-9]{4}-(0[1-9]|1[0-2])$"
+
 
 class DailyLimit(Schema):
     limit_cents: int

@@ -6,6 +6,7 @@ from io import BytesIO
 import pytest
 from pypdf import PdfReader
 
+from pinpost.statements.service import CLOSING_DELAY
 from pinpost.wallet.ledger import Owner, post_transaction
 from pinpost.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 from tests.support.clients import read_error, read_json
@@ -62,7 +63,7 @@ async def test_new_user_has_no_statements(stranger):
 
 async def test_list_carries_the_balance_into_a_month_without_activity(sender, clock):
     await create_sent_drop(sender, amountCents=2_500)
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
 
     assert await list_statements(sender) == [
         {
@@ -91,7 +92,7 @@ async def test_list_omits_months_without_activity_or_balance(sender, runtime, cl
 
 
 async def test_statement_lists_transactions_between_the_balances(sender, clock):
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
     drop = await create_sent_drop(sender, amountCents=2_500)
     clock.advance_time(timedelta(days=1))
     await sender.post(f"/drops/{drop['id']}/cancel")
@@ -117,7 +118,7 @@ async def test_current_month_includes_new_transactions(sender):
 async def test_months_are_half_open(stranger, runtime, clock):
     await post_topups(runtime, stranger, MARCH_END, 1_111)
     await post_topups(runtime, stranger, APRIL_START, 2_222)
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
 
     statements = await list_statements(stranger)
 
@@ -134,7 +135,7 @@ async def test_topup_is_in_the_month_of_its_settlement(stranger, runtime, clock)
         status=TransactionStatus.SETTLED,
         settled_at=APRIL_START,
     )
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
 
     assert "$7.77" not in await download_text(stranger, "2027-03")
     assert "Apr 1 Top-up +$7.77" in await download_text(stranger, "2027-04")
@@ -161,8 +162,14 @@ async def test_long_statement_has_every_transaction(stranger, runtime, clock, mo
     assert "Page 4 of 4" in text
 
 
-async def test_closed_statement_survives_a_rename(sender, clock):
+async def test_month_is_not_closed_while_its_last_requests_can_commit(sender, clock):
     clock.set_time(APRIL_START)
+
+    assert [item["isPartial"] for item in await list_statements(sender)] == [True, True]
+
+
+async def test_closed_statement_survives_a_rename(sender, clock):
+    clock.set_time(APRIL_START + CLOSING_DELAY)
     original_pdf = await download_pdf(sender, "2027-03")
 
     await sender.patch("/me", json={"displayName": "Samira Rivera"})
@@ -171,7 +178,7 @@ async def test_closed_statement_survives_a_rename(sender, clock):
 
 
 async def test_concurrent_first_downloads_are_identical(sender, clock):
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
 
     pdfs = await asyncio.gather(*(download_pdf(sender, "2027-03") for _ in range(3)))
 
@@ -179,7 +186,7 @@ async def test_concurrent_first_downloads_are_identical(sender, clock):
 
 
 async def test_transaction_that_commits_after_midnight_is_included(sender, runtime, clock):
-    clock.set_time(APRIL_START)
+    clock.set_time(APRIL_START + CLOSING_DELAY)
     await download_pdf(sender, "2027-03")
 
     await post_topups(runtime, sender, MARCH_END, 500)
