@@ -7,6 +7,7 @@ import pytest
 from dev.fakes.identity_verifier import REJECTION_REASON, REVIEW_DURATION
 from pinpost.identity.review import apply_verifier_decisions
 from pinpost.providers.errors import ProviderUnavailableError
+from tests.support.cli import run_command
 from tests.support.clients import read_error, read_json
 from tests.support.identity import (
     build_photo,
@@ -182,6 +183,16 @@ async def test_verifier_outage_leaves_no_pending_check(applicant, providers):
 
     assert read_error(await post_identity_check(applicant)) == (503, "provider_unavailable")
     assert await get_kyc_state(applicant) == ("none", None)
+
+
+async def test_account_deleted_during_submission_stores_no_check(applicant, providers, runtime):
+    async def delete_account(_application):
+        await applicant.delete("/me")
+
+    providers.identity_verifier.submit_application = delete_account
+
+    assert read_error(await post_identity_check(applicant)) == (401, "unauthorized")
+    assert "No identity check" in (await run_command(runtime, "identity", "list")).output
 
 
 async def test_submissions_are_limited_per_hour(applicant, clock):
