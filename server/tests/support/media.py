@@ -15,6 +15,7 @@ from tests.support.drops import build_page
 SAMPLE_RATE = 8_000
 VIDEO_FRAME_RATE = 4
 VIDEO_LOCATION = "+40.8497+014.2633/"
+CONTAINER_OPTIONS = {"webm": {"live": "1"}, "mov": {"movflags": "use_metadata_tags"}}
 
 
 def create_picture(size=(64, 48)):
@@ -74,7 +75,7 @@ def build_video(
 
 
 def open_output(output, container_format):
-    options = {"live": "1"} if container_format == "webm" else {"movflags": "use_metadata_tags"}
+    options = CONTAINER_OPTIONS.get(container_format, {})
     return av.open(output, "w", container_format, container_options=options)
 
 
