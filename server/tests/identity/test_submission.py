@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 from unittest.mock import AsyncMock
 
 import pytest
+from PIL import ExifTags, Image
 
 from dev.fakes.identity_verifier import REJECTION_REASON, REVIEW_DURATION
 from pinpost.identity.review import apply_verifier_decisions
@@ -202,3 +203,15 @@ async def test_submissions_are_limited_per_hour(applicant, clock):
     assert read_error(await post_identity_check(applicant)) == (429, "rate_limited")
     clock.advance_time(timedelta(hours=1))
     assert (await post_identity_check(applicant)).is_success
+
+
+async def test_photo_with_corrupt_metadata_is_refused(applicant):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Example"
+    # Renumbers the text tag Make (0x010F) as ImageWidth (0x0100), which must be an integer.
+    corrupt_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x00")
+
+    response = await post_identity_check(applicant, build_photo(exif=corrupt_exif))
+
+    assert read_error(response) == (422, "invalid_document_photo")
