@@ -52,9 +52,7 @@ async def load_statement_content(
             )
         )
 
-    if summary.is_partial:
-        rows.append(StatementRow(context.now.date(), "Balance so far", balance_cents))
-    else:
-        last_day = month.end_time.date() - timedelta(days=1)
-        rows.append(StatementRow(last_day, "Closing balance", balance_cents))
+    last_day = min(context.now.date(), month.end_time.date() - timedelta(days=1))
+    closing_title = "Balance so far" if summary.is_partial else "Closing balance"
+    rows.append(StatementRow(last_day, closing_title, balance_cents))
     return StatementContent(user.display_name, summary.is_partial, rows)
