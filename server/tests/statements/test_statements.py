@@ -144,6 +144,12 @@ async def test_current_month_includes_new_transactions(sender):
     assert "MONEY IN $100.00 MONEY OUT $25.00 BALANCE SO FAR $75.00" in text
 
 
+async def test_month_that_awaits_closing_ends_on_its_last_day(sender, clock):
+    clock.set_time(APRIL_START)
+
+    assert "Mar 31 Balance so far" in await download_text(sender, "2027-03")
+
+
 async def test_months_are_half_open(stranger, runtime, clock):
     await post_topups(runtime, stranger, MARCH_END, 1_111)
     await post_topups(runtime, stranger, APRIL_START, 2_222)
