@@ -1,6 +1,6 @@
 """The SQL that fetches the places matching a tsquery."""
 
-from bisect import bisect_left
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -14,19 +14,16 @@ from pinpost.places.geometry import (
     list_surrounding_cells,
 )
 from pinpost.places.models import Place, PlaceCategory
-from pinpost.places.vocabulary import TermQuery
+from pinpost.places.vocabulary import WILDCARD, TermQuery
 
 RESULT_LIMIT = 25
 # Up to this many matches are fetched at once and sorted.
 CANDIDATE_LIMIT = 1_000
 WORLD_RADIUS_METERS = CELL_SIZES_METERS[-1]
+# Below this level, reading a cell's rows is cheaper than reading a wildcard's postings.
+FIRST_WILDCARD_LEVEL = 4
 
-TERM_CONDITION = "search_terms @@ CAST(:tsquery AS tsquery)"
-MATCH_CONDITION = """
-    {term_condition}
-    AND category = ANY(:categories)
-    AND (owner_id IS NULL OR owner_id = :user_id)
-"""
+FILTER_CONDITION = "category = ANY(:categories) AND (owner_id IS NULL OR owner_id = :user_id)"
 CHORD_METERS = f"""
     {2 * EARTH_RADIUS_METERS} * sqrt(
         sin(radians(lat - :lat) / 2) ^ 2
@@ -34,14 +31,17 @@ CHORD_METERS = f"""
     )
 """
 # Widens the radius one grid level at a time, until it contains RESULT_LIMIT matches.
+# ts_match_vq is the @@ operator as a function, which the planner does not pass to the index.
 SELECT_NEAREST = f"""
     WITH RECURSIVE attempts (level, ids) AS (
         SELECT CAST(:first_level AS integer), CAST(ARRAY[] AS text[])
         UNION ALL
         SELECT level + 1, ARRAY(
             SELECT id FROM places
-            WHERE {MATCH_CONDITION}
+            WHERE search_terms @@ (CAST(:index_tsqueries AS tsquery[]))[level + 1]
                 AND grid_cells && (CAST(:cells AS bigint[]))[level + 1 : level + 1]
+                AND ts_match_vq(search_terms, CAST(:tsquery AS tsquery))
+                AND {FILTER_CONDITION}
                 AND {CHORD_METERS} <= (CAST(:radii AS integer[]))[level + 1]
             ORDER BY {CHORD_METERS}, id LIMIT {RESULT_LIMIT}
         )
@@ -57,7 +57,9 @@ SELECT_NEAREST = f"""
 # The shortest name has the fewest words that the query did not ask for.
 SELECT_UNLOCATED = f"""
     SELECT * FROM (
-        SELECT * FROM places WHERE {MATCH_CONDITION} LIMIT {CANDIDATE_LIMIT}
+        SELECT * FROM places
+        WHERE search_terms @@ CAST(:tsquery AS tsquery) AND {FILTER_CONDITION}
+        LIMIT {CANDIDATE_LIMIT}
     ) AS candidates
     ORDER BY owner_id NULLS LAST, length(name), id LIMIT {RESULT_LIMIT}
 """
@@ -78,22 +80,34 @@ class PlaceFinder:
         if query.max_match_count == 0:
             return []
         if origin is None:
-            return await self._fetch_places(SELECT_UNLOCATED, query.tsquery)
-        last_level = bisect_left(CELL_SIZES_METERS, radius_meters)
+            return await self._fetch_places(SELECT_UNLOCATED, query)
+
+        radii = [size for size in CELL_SIZES_METERS if size < radius_meters] + [radius_meters]
+        is_rare = query.max_match_count <= CANDIDATE_LIMIT
+        whole_term_clauses = [clause for clause in query.clauses if WILDCARD not in clause]
+        index_clauses = [
+            whole_term_clauses if is_rare or level < FIRST_WILDCARD_LEVEL else query.clauses
+            for level in range(len(radii))
+        ]
         return await self._fetch_places(
             SELECT_NEAREST,
-            query.tsquery,
-            first_level=last_level if query.max_match_count <= CANDIDATE_LIMIT else 0,
+            query,
+            first_level=len(radii) - 1 if is_rare else 0,
+            index_tsqueries=[self._build_tsquery(clauses) for clauses in index_clauses],
+            cells=list_surrounding_cells(origin, radii),
+            radii=radii,
             lat=origin.lat,
             lon=origin.lon,
-            cells=list_surrounding_cells(origin),
-            radii=[*CELL_SIZES_METERS[:last_level], radius_meters],
         )
 
-    async def _fetch_places(self, sql: str, tsquery: str, **parameters: object) -> list[Place]:
-        # The category is also a search term, which lets the index apply the filter.
-        tsquery = " & ".join(filter(None, [tsquery, self.category]))
-        categories = list(map(str, [self.category] if self.category else PlaceCategory))
-        parameters |= {"tsquery": tsquery, "categories": categories, "user_id": self.user_id}
-        statement = text(sql.format(term_condition=TERM_CONDITION if tsquery else "TRUE"))
-        return list(await self.session.scalars(select(Place).from_statement(statement), parameters))
+    def _build_tsquery(self, clauses: Iterable[str]) -> str:
+        """Join `clauses` and the category, which is a search term of every place."""
+        return " & ".join(filter(None, [*clauses, self.category])) or " | ".join(PlaceCategory)
+
+    async def _fetch_places(self, sql: str, query: TermQuery, **parameters: object) -> list[Place]:
+        parameters |= {
+            "tsquery": self._build_tsquery(query.clauses),
+            "categories": list(map(str, [self.category] if self.category else PlaceCategory)),
+            "user_id": self.user_id,
+        }
+        return list(await self.session.scalars(select(Place).from_statement(text(sql)), parameters))

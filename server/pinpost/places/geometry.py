@@ -15,9 +15,9 @@ EARTH_RADIUS_METERS = 6_371_000
 # The cell edge of each grid level. The last exceeds the Earth's diameter.
 CELL_SIZES_METERS = [800 * 4**level for level in range(8)]
 # A cell id packs the level and the signed x, y and z indexes into 16 bits each.
-LEVEL_OFFSETS = np.arange(len(CELL_SIZES_METERS)) << 48
+LEVEL_STRIDE = 1 << 48
 AXIS_STRIDES = np.array([1 << 32, 1 << 16, 1])
-NEIGHBOR_OFFSETS = np.array(list(itertools.product((-1, 0, 1), repeat=3))) @ AXIS_STRIDES
+NEIGHBOR_DIRECTIONS = np.array(list(itertools.product((-1, 0, 1), repeat=3)))
 
 
 class Point(NamedTuple):
@@ -44,14 +44,25 @@ def compute_distance_meters(start: Point, end: Point) -> float:
     return diameter_meters * math.asin(min(compute_chord_meters(start, end) / diameter_meters, 1))
 
 
+def compute_cell_ids(positions: NDArray[np.float64], level: int) -> NDArray[np.int64]:
+    indexes = np.floor(positions / CELL_SIZES_METERS[level]).astype(np.int64)
+    return np.asarray(indexes @ AXIS_STRIDES + level * LEVEL_STRIDE)
+
+
 def compute_grid_cells(points: Sequence[Point]) -> NDArray[np.int64]:
     """Return the id of the cell that contains each point, with shape (points, levels)."""
-    positions = convert_to_cartesian(*zip(*points, strict=True))[:, np.newaxis, :]
-    indexes = np.floor(positions / np.array(CELL_SIZES_METERS)[:, np.newaxis]).astype(np.int64)
-    cells: NDArray[np.int64] = indexes @ AXIS_STRIDES + LEVEL_OFFSETS
-    return cells
+    positions = convert_to_cartesian(*zip(*points, strict=True))
+    levels = range(len(CELL_SIZES_METERS))
+    return np.column_stack([compute_cell_ids(positions, level) for level in levels])
 
 
-def list_surrounding_cells(point: Point) -> list[list[int]]:
-    """Return for each level the 27 cells that cover everything within one cell edge of `point`."""
-    return [(cell + NEIGHBOR_OFFSETS).tolist() for cell in compute_grid_cells([point])[0]]
+def list_surrounding_cells(point: Point, radii_meters: Sequence[int]) -> list[list[int]]:
+    """Return for each level 27 cell ids, not always distinct, that cover its radius around `point`.
+
+    A level's radius must not exceed its cell size.
+    """
+    position = convert_to_cartesian(*point)
+    return [
+        compute_cell_ids(position + NEIGHBOR_DIRECTIONS * radius, level).tolist()
+        for level, radius in enumerate(radii_meters)
+    ]

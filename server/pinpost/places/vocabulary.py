@@ -18,7 +18,9 @@ from pinpost.places.text import (
     split_terms,
 )
 
-# GIN skips through the postings of whole terms, but reads every posting of a `prefix:*`.
+# GIN skips through the postings of whole terms, but reads every posting of a wildcard.
+# A prefix therefore becomes a wildcard only above MAX_COMPLETION_COUNT.
+WILDCARD = ":*"
 MAX_COMPLETION_COUNT = 60
 MAX_FUZZY_CHARACTER_COUNT = 10
 
@@ -38,22 +40,23 @@ SELECT_TERMS = text("""
 
 
 class TermQuery(NamedTuple):
-    tsquery: str
+    # tsquery expressions that must all match.
+    clauses: tuple[str, ...]
     # An estimate, except that 0 means no match for certain.
     max_match_count: float
 
 
-MATCH_ALL = TermQuery("", math.inf)
+MATCH_ALL = TermQuery((), math.inf)
 
 
 def require_all(queries: Sequence[TermQuery]) -> TermQuery:
-    tsquery = " & ".join(f"({query.tsquery})" for query in queries)
-    return TermQuery(tsquery, min((query.max_match_count for query in queries), default=math.inf))
+    clauses = tuple(clause for query in queries for clause in query.clauses)
+    return TermQuery(clauses, min(query.max_match_count for query in queries))
 
 
 def require_any(queries: Sequence[TermQuery]) -> TermQuery:
-    tsquery = " | ".join(query.tsquery for query in queries if query.max_match_count)
-    return TermQuery(tsquery, sum(query.max_match_count for query in queries))
+    clause = " | ".join(" & ".join(query.clauses) for query in queries if query.max_match_count)
+    return TermQuery((f"({clause})",), sum(query.max_match_count for query in queries))
 
 
 def list_terms(words: Iterable[str]) -> list[str]:
@@ -104,12 +107,12 @@ class Vocabulary:
         return self.build_exact_query(words)
 
     def _match_term(self, term: str) -> TermQuery:
-        return TermQuery(term, self._place_counts.get(term, 0))
+        return TermQuery((term,), self._place_counts.get(term, 0))
 
     def _match_prefix(self, prefix: str) -> TermQuery:
         completions = [term for term in self._place_counts if term.startswith(prefix)]
         if len(completions) > MAX_COMPLETION_COUNT:
-            return TermQuery(f"{prefix}:*", math.inf)
+            return TermQuery((prefix + WILDCARD,), math.inf)
         return require_any([self._match_term(term) for term in completions])
 
     def _match_misspelled_word(self, word: str) -> TermQuery:

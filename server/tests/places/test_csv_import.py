@@ -15,7 +15,9 @@ ROW = "1,Café Sacher,restaurant,48.2039,16.3695\n"
         pytest.param((HEADER + ROW).replace(",", "\t"), id="tabs"),
         pytest.param((HEADER + ROW).replace(",", " , "), id="padded cells"),
         pytest.param("ID,Name,CATEGORY,Latitude,Longitude\n" + ROW, id="other headings"),
-        pytest.param(HEADER + ROW.replace("restaurant", "Restaurants"), id="category spelling"),
+        pytest.param(HEADER + ROW.replace("restaurant", "Restaurants."), id="category spelling"),
+        pytest.param(HEADER + ROW.replace("48.2039", "４８．２０３９"), id="full-width digits"),
+        pytest.param(HEADER + ROW.replace("Café", "\x00Café\u200b"), id="invisible characters"),
         pytest.param(f"Our places,,,,\n\n{HEADER}\n,,,,\n{ROW}\n", id="title and empty rows"),
     ],
 )

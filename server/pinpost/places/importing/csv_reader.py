@@ -4,6 +4,7 @@ import csv
 import itertools
 import math
 import re
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import TextIO
@@ -80,6 +81,7 @@ def read_header(file: TextIO) -> Header:
 
 
 def parse_decimal(text: str) -> float:
+    text = unicodedata.normalize("NFKC", text)
     return float(text.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
 
 
@@ -102,7 +104,7 @@ def build_row_id(row: dict[str, str], point: Point) -> str:
 def parse_row(
     row: dict[str, str], location: str, default_category: PlaceCategory | None
 ) -> ParsedRow:
-    label = row["category"].lower()
+    label = fold_name(row["category"])
     category = CATEGORIES_BY_LABEL.get(label) if label else default_category
     if category is None:
         return SkippedRow(SkipReason.UNSUPPORTED_CATEGORY, location)

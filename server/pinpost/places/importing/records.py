@@ -8,6 +8,7 @@ from enum import StrEnum
 from pinpost.places.geometry import Point
 from pinpost.places.models import PlaceCategory
 from pinpost.places.schemas import MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
+from pinpost.users.fields import JOINER_CHARACTERS, remove_invisible_characters
 
 URL_SAFE_ID = re.compile(r"[A-Za-z0-9:._~-]{1,150}")
 
@@ -64,7 +65,8 @@ def build_place_id(namespace: str, provider_id: str) -> str:
 
 
 def clean_text(text: str) -> str:
-    return " ".join(text.replace("\x00", "").split())
+    line = " ".join(text.split())
+    return line if line.isprintable() else remove_invisible_characters(line, keep=JOINER_CHARACTERS)
 
 
 def validate_record(record: PlaceRecord, category: PlaceCategory | None) -> ParsedRow:
