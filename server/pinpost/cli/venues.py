@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 import typer
 
@@ -7,6 +8,8 @@ from pinpost.cli.output import print_message, print_record, print_table
 from pinpost.cli.runner import get_runtime, run_in_transaction, run_with_runtime
 from pinpost.money import format_cents
 from pinpost.places.models import Place
+from pinpost.places.schemas import MAX_NAME_LENGTH, PlaceQuery
+from pinpost.places.search import search_places
 from pinpost.providers.payments import BankAccountType
 from pinpost.redemption.venue import enrolment
 from pinpost.runtime import Context, Runtime
@@ -14,6 +17,23 @@ from pinpost.wallet.ledger import Owner, get_balance_cents
 from pinpost.wallet.payouts.accounts import find_payout_account, set_place_payout_account
 
 app = typer.Typer(no_args_is_help=True, help="Manage partner venues and charities.")
+
+# Owns no place, so a search on its behalf returns only public ones.
+NIL_USER_ID = UUID(int=0)
+
+
+@app.command("find")
+def find_places(
+    command_context: typer.Context,
+    text: Annotated[str, typer.Argument(help="A name, optionally with its city.")],
+) -> None:
+    """Search the public places to get a place id."""
+    query = PlaceQuery(q=text[:MAX_NAME_LENGTH])
+    places = run_in_transaction(
+        command_context, lambda context: search_places(context, NIL_USER_ID, query)
+    )
+    rows = [(place.id, place.name, place.address, place.city, place.is_partner) for place in places]
+    print_table(("Place", "Name", "Address", "City", "Partner"), rows)
 
 
 @app.command("list")
@@ -81,7 +101,7 @@ def set_payout_account(
     # A prompt keeps the number out of the shell history and the process list.
     account_number = typer.prompt("Account number", hide_input=True, confirmation_prompt=True)
 
-    async def replace_account(runtime: Runtime) -> str:
+    async def replace_account(runtime: Runtime) -> str | None:
         account = await set_place_payout_account(
             runtime,
             place_id,

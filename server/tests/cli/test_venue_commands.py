@@ -35,6 +35,14 @@ async def us_place(runtime):
     return await create_distant_place(runtime)
 
 
+async def test_find_prints_the_ids_of_public_matches(runtime, sender, us_place):
+    await create_distant_place(runtime, id="user:joes-pizza", owner_id=sender.user_id)
+
+    _, *rows = (await run_command(runtime, "venues", "find", "joe's pizza")).stdout.splitlines()
+
+    assert [row.split()[0] for row in rows] == [us_place.id]
+
+
 async def test_enrol_prints_a_working_key(app, runtime, us_place):
     result = await run_command(runtime, "venues", "enrol", us_place.id)
 

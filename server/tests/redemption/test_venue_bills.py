@@ -71,6 +71,13 @@ async def test_bill_can_be_changed_after_review(runtime, staff, place, code):
     assert await get_place_balance_cents(runtime, place) == 3200
 
 
+@pytest.mark.parametrize("path", ["/venue/bill", "/venue/review"])
+async def test_restored_tab_returns_to_the_code_form(staff, path):
+    await staff.open_page(path)
+
+    assert staff.heading == "Redeem a gift"
+
+
 async def test_confirmation_with_a_negative_bill_redeems_nothing(staff, recipient, drop, code):
     await staff.review_bill(code, "32")
 

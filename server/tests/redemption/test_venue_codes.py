@@ -124,7 +124,16 @@ async def test_code_is_used_after_a_check_in(staff, recipient, drop, code):
 
     await staff.check_code(code)
 
+    assert "Already used Ask the guest to pay as usual" in staff.text
+
+
+async def test_code_used_at_the_venue_shows_the_earlier_payment(staff, code):
+    await staff.redeem_code(code, "32")
+
+    await staff.check_code(code)
+
     assert staff.heading == "Already used"
+    assert "paid $32.00 on Mar 10, 2027 at 4:30 PM" in staff.text
 
 
 async def test_overdue_code_is_expired_before_the_job_runs(clock, browser, venue_key, code):

@@ -119,3 +119,11 @@ async def test_another_browsers_csrf_token_redeems_nothing(staff, browser, recip
 
     assert staff.response.status_code == 403
     assert (await get_drop(recipient, drop))["status"] == "opened"
+
+
+async def test_dev_route_returns_a_working_key_for_a_partner(client, browser, place, venue_key):
+    response = await client.post("/dev/venues", json={"placeId": place.id})
+
+    await browser.sign_in(response.json()["key"])
+
+    assert browser.heading == "Redeem a gift"

@@ -38,7 +38,7 @@ def parse_bill_cents(typed_bill: str) -> int:
 
 async def get_redeemable_drop(context: Context, place_id: str, typed_code: str) -> Drop:
     drop = await _lock_drop_by_code(context, place_id, typed_code)
-    _require_usable_code(context, drop)
+    await _require_usable_code(context, drop)
     return drop
 
 
@@ -47,13 +47,11 @@ async def redeem_code(
 ) -> VenueRedemption:
     """Pay the bill from the gift. Repeating a `submission_id` returns the same redemption."""
     drop = await _lock_drop_by_code(context, place_id, typed_code)
-    previous_redemption = await context.session.scalar(
-        select(VenueRedemption).filter_by(drop_id=drop.id, submission_id=submission_id)
-    )
-    if previous_redemption:
+    previous_redemption = await _find_redemption(context, drop)
+    if previous_redemption and previous_redemption.submission_id == submission_id:
         return previous_redemption
 
-    _require_usable_code(context, drop)
+    await _require_usable_code(context, drop)
     redemption = VenueRedemption(
         submission_id=submission_id,
         place_id=place_id,
@@ -88,8 +86,12 @@ async def _lock_drop_by_code(context: Context, place_id: str, typed_code: str) -
     return drop
 
 
-def _require_usable_code(context: Context, drop: Drop) -> None:
+async def _require_usable_code(context: Context, drop: Drop) -> None:
     if drop.status is DropStatus.REDEEMED:
-        raise UsedCodeError(f"drop_id={drop.id} is redeemed")
+        raise UsedCodeError(f"drop_id={drop.id} is redeemed", await _find_redemption(context, drop))
     if drop.status is DropStatus.EXPIRED or is_due_to_expire(context, drop):
         raise ExpiredCodeError(f"drop_id={drop.id} has expired")
+
+
+async def _find_redemption(context: Context, drop: Drop) -> VenueRedemption | None:
+    return await context.session.scalar(select(VenueRedemption).filter_by(drop_id=drop.id))

@@ -12,8 +12,8 @@ from pinpost.places.models import Place, PlaceCategory
 from pinpost.redemption.venue.models import VenueKey
 from pinpost.runtime import Context
 
-# 108 bits of entropy, so sign-in needs no rate limit.
-VENUE_KEY_LENGTH = 24
+# 72 bits of entropy, so sign-in needs no rate limit.
+VENUE_KEY_LENGTH = 16
 
 
 async def enrol_place(context: Context, place_id: str, *, bills_in_usd: bool = False) -> str:

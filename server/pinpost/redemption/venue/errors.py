@@ -1,5 +1,7 @@
 """Refusals that the venue page renders as HTML. They are not part of the JSON API."""
 
+from pinpost.redemption.venue.models import VenueRedemption
+
 
 class SignInRequiredError(Exception):
     """The request has no valid venue session."""
@@ -22,7 +24,11 @@ class UnknownCodeError(Exception):
 
 
 class UsedCodeError(Exception):
-    """The code's Drop is redeemed."""
+    """The code's Drop is redeemed. `redemption` is None after a check-in or a release."""
+
+    def __init__(self, message: str, redemption: VenueRedemption | None) -> None:
+        super().__init__(message)
+        self.redemption = redemption
 
 
 class ExpiredCodeError(Exception):

@@ -38,7 +38,8 @@ def format_local_date(time: datetime, time_zone: str) -> str:
 
 
 def format_local_time(time: datetime, time_zone: str) -> str:
-    return f"{time.astimezone(ZoneInfo(time_zone)):%I:%M %p}".removeprefix("0")
+    local_time = time.astimezone(ZoneInfo(time_zone))
+    return f"{local_time:%I:%M}\N{NO-BREAK SPACE}{local_time:%p}".removeprefix("0")
 
 
 ENVIRONMENT = create_template_environment()
@@ -88,7 +89,8 @@ class VenuePageRoute(APIRoute):
             except errors.SignInRequiredError:
                 return build_redirect("/venue/sign-in", await read_typed_code(request))
             except tuple(ERROR_PAGES) as error:
-                status_code, name = ERROR_PAGES[type(error)]
+                error_class = next(key for key in ERROR_PAGES if isinstance(error, key))
+                status_code, name = ERROR_PAGES[error_class]
                 code = await read_typed_code(request)
                 return render_venue_page(
                     request, f"errors/{name}", status_code=status_code, code=code, error=error

@@ -65,6 +65,13 @@ async def review_bill(
     )
 
 
+@router.get("/bill")
+@router.get("/review")
+async def restart_redemption() -> Response:
+    """Handle a restored browser tab, which requests its address without the form's fields."""
+    return build_redirect("/venue")
+
+
 @router.post("/redemptions", dependencies=[CSRF_CHECK])
 async def confirm_redemption(
     context: ContextDependency,

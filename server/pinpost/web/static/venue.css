@@ -1,3 +1,10 @@
+main {
+  text-wrap: pretty;
+}
+.message,
+.handwriting {
+  text-wrap: balance;
+}
 .icon {
   width: 22px;
   height: 22px;
@@ -76,6 +83,10 @@ a.row:active {
 }
 
 /* Ticket */
+.ticket {
+  /* Visible on the light and the dark tints. */
+  --divider: #9590a1;
+}
 .ticket-head,
 .ticket-foot {
   display: flex;
@@ -96,9 +107,10 @@ a.row:active {
 .ticket-head .handwriting {
   margin-bottom: 4px;
 }
-/* Small enough for a four-figure amount to stay on one line beside the stamp. */
+/* Small enough for a five-figure amount to stay on one line beside the stamp. */
 .ticket-head .amount {
-  font-size: min(2.75rem, 19cqi);
+  font-size: min(2.75rem, 17cqi);
+  white-space: nowrap;
 }
 .ticket hr {
   position: relative;
@@ -138,9 +150,10 @@ a.row:active {
 
 /* Inputs */
 .field .code-input {
+  padding-inline: 8px;
   font-size: 1.5rem;
   font-weight: 700;
-  letter-spacing: 0.14em;
+  letter-spacing: 0.1em;
   text-align: center;
   text-transform: uppercase;
 }
@@ -188,6 +201,11 @@ a.row:active {
   margin-top: 12px;
 }
 @media (max-width: 350px) {
+  .code-chip {
+    padding-inline: 8px;
+    font-size: 0.875rem;
+    letter-spacing: 0.02em;
+  }
   .list .icon-tile {
     display: none;
   }

@@ -10,7 +10,7 @@
     <div class="ticket-head">
       <p>
         <span class="handwriting">Someone’s treat</span>
-        The code is on the ticket in your guest’s app.
+        Ask your guest for the code on their ticket.
       </p>
       {{ ui.category_stamp(venue.category) }}
     </div>
@@ -26,7 +26,9 @@
   </section>
   <button class="button primary">Check code</button>
 </form>
+{% if not code %}
 {% call ui.hint("scan", "Faster with your camera") %}
-Point it at the guest’s QR code to fill this in.
+Just point it at the guest’s QR code.
 {% endcall %}
+{% endif %}
 {% endblock %}

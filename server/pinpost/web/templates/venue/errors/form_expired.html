@@ -1,6 +1,6 @@
 {% extends "venue/layout.html" %}
 
-{% block heading %}Let’s try that again{% endblock %}
+{% block heading %}Let’s try again{% endblock %}
 
 {% block body %}
 {% call ui.message_card("alert", "yellow", "That page was out of date") %}
