@@ -53,6 +53,7 @@ class City(NamedTuple):
         return Point(self.lat, self.lon)
 
     def is_in_area(self, prefix: str) -> bool:
+        """Return whether the city's state or country starts with the folded text `prefix`."""
         areas = (self.region, self.region_name, self.country_code, self.country_name)
         return any(fold_name(area).startswith(prefix) for area in areas)
 

@@ -19,6 +19,13 @@ class PlaceCategory(StrEnum):
     CHARITY = auto()
 
 
+CATEGORIES_BY_LABEL = {category.value: category for category in PlaceCategory} | {
+    "restaurants": PlaceCategory.RESTAURANT,
+    "activities": PlaceCategory.ACTIVITY,
+    "charities": PlaceCategory.CHARITY,
+}
+
+
 class RedemptionRoute(StrEnum):
     VENUE = auto()
     CHECK_IN = auto()

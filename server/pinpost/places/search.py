@@ -7,16 +7,17 @@ from uuid import UUID
 from pinpost.places.cities import City, CityIndex, get_city_index
 from pinpost.places.finder import WORLD_RADIUS_METERS, PlaceFinder
 from pinpost.places.geometry import Point, compute_chord_meters
-from pinpost.places.models import Place
+from pinpost.places.models import CATEGORIES_BY_LABEL, Place
 from pinpost.places.schemas import PlaceQuery
 from pinpost.places.text import split_words
 from pinpost.places.vocabulary import MATCH_ALL, Vocabulary
 from pinpost.runtime import Context
 
-STOP_WORDS = frozenset({"and", "at", "in", "near", "the"})
+STOP_WORDS = frozenset({"and", "at", "in", "me", "near", "nearby", "the"})
 NEARBY_RADIUS_METERS = 50_000
 MAX_WORD_COUNT = 12
 MAX_CITY_WORD_COUNT = 4
+MAX_AREA_WORD_COUNT = 2
 # Many ordinary words are also the name of a small town ("Burger King").
 MAJOR_CITY_POPULATION = 100_000
 
@@ -44,6 +45,15 @@ def find_city_phrase(city_index: CityIndex, words: list[str]) -> CityPhrase | No
     return None
 
 
+def remove_area_suffix(city_index: CityIndex, words: list[str]) -> list[str] | None:
+    """Return "sushi tokyo" for "sushi tokyo japan", or None without a city's state or country."""
+    for count in range(1, MAX_AREA_WORD_COUNT + 1):
+        phrase = find_city_phrase(city_index, words[:-count])
+        if phrase and phrase.city.is_in_area(" ".join(words[-count:])):
+            return words[:-count]
+    return None
+
+
 def sort_by_distance(places: list[Place], origin: Point | None) -> list[Place]:
     if origin is None:
         return places
@@ -58,16 +68,13 @@ def is_nearby(place: Place, origin: Point | None) -> bool:
     return origin is None or compute_chord_meters(origin, place.point) <= NEARBY_RADIUS_METERS
 
 
-async def search_places(context: Context, user_id: UUID, query: PlaceQuery) -> list[Place]:
+async def search_words(
+    finder: PlaceFinder, all_words: list[str], origin: Point | None
+) -> list[Place]:
     """Return the exact matches and, if none is nearby, the fuzzy ones; each nearest first."""
-    origin = query.point
-    finder = PlaceFinder(context.session, user_id, query.category)
-    all_words = split_words(query.q)[:MAX_WORD_COUNT]
-    if not all_words:
-        return [] if query.q.strip() else await finder.find_matches(MATCH_ALL, origin)
     words = remove_stop_words(all_words) or all_words
     phrase = find_city_phrase(await get_city_index(), all_words)
-    vocabulary = Vocabulary(context.session, words)
+    vocabulary = Vocabulary(finder.session, words)
 
     await vocabulary.load_completions()
     exact = await finder.find_matches(vocabulary.build_exact_query(words), origin)
@@ -79,10 +86,22 @@ async def search_places(context: Context, user_id: UUID, query: PlaceQuery) -> l
         return remove_duplicates(exact)
 
     await vocabulary.load_corrections()
-    radius_meters = NEARBY_RADIUS_METERS if exact else WORLD_RADIUS_METERS
-    fuzzy = await finder.find_matches(vocabulary.build_fuzzy_query(words), origin, radius_meters)
+    fuzzy: list[Place] = []
     if phrase and not exact:
         term_query = vocabulary.build_fuzzy_query(phrase.other_words)
-        fuzzy += await finder.find_matches(term_query, phrase.city.point, phrase.city.radius_meters)
-        fuzzy = sort_by_distance(fuzzy, origin)
-    return remove_duplicates(exact + fuzzy)
+        fuzzy = await finder.find_matches(term_query, phrase.city.point, phrase.city.radius_meters)
+    radius_meters = NEARBY_RADIUS_METERS if exact or fuzzy else WORLD_RADIUS_METERS
+    fuzzy += await finder.find_matches(vocabulary.build_fuzzy_query(words), origin, radius_meters)
+    return remove_duplicates(exact + sort_by_distance(fuzzy, origin))
+
+
+async def search_places(context: Context, user_id: UUID, query: PlaceQuery) -> list[Place]:
+    finder = PlaceFinder(context.session, user_id, query.category)
+    typed_words = split_words(query.q)[:MAX_WORD_COUNT]
+    if not typed_words:
+        return [] if query.q.strip() else await finder.find_matches(MATCH_ALL, query.point)
+    words = [str(CATEGORIES_BY_LABEL.get(word, word)) for word in typed_words]
+    places = await search_words(finder, words, query.point)
+    if not places and (leading_words := remove_area_suffix(await get_city_index(), words)):
+        return await search_words(finder, leading_words, query.point)
+    return places

@@ -1,5 +1,6 @@
 import pytest
 
+from pinpost.places.models import PlaceCategory
 from tests.support.clients import read_error
 from tests.support.place_search import NAPLES, NEW_YORK, ROME, TOKYO, search_names
 
@@ -45,7 +46,9 @@ async def test_query_finds_name(user, add_place, name, query):
     assert await search_names(user, query, **NAPLES) == [name]
 
 
-@pytest.mark.parametrize("query", ["sushi", "sushi restaurant", "yokohama", "kyubey"])
+@pytest.mark.parametrize(
+    "query", ["sushi", "sushi restaurants", "sushi near me", "yokohama", "kyubey"]
+)
 async def test_query_matches_fields_other_than_the_name(user, add_place, query):
     await add_place("久兵衛", kind="sushi", city="Yokohama", alternate_names="Kyubey")
     await add_place("Unrelated")
@@ -55,7 +58,15 @@ async def test_query_matches_fields_other_than_the_name(user, add_place, query):
 
 @pytest.mark.parametrize("origin", [{}, NEW_YORK])
 @pytest.mark.parametrize(
-    "query", ["pizza napoli", "Neapel pizza", "pizza in naples", "piza napoli", "pizza ナポリ"]
+    "query",
+    [
+        "pizza napoli",
+        "Neapel pizza",
+        "pizza in naples",
+        "piza napoli",
+        "pizza ナポリ",
+        "pizza naples, italy",
+    ],
 )
 async def test_city_name_in_any_language_searches_that_city(user, add_place, query, origin):
     await add_place("Sorbillo", kind="pizza", **NAPLES)
@@ -70,6 +81,13 @@ async def test_city_name_also_matches_place_names(user, add_place):
     await add_place("Tokyo Sushi", **NEW_YORK)
 
     assert await search_names(user, "sushi tokyo", **NEW_YORK) == ["Tokyo Sushi", "Daiwa"]
+
+
+async def test_plural_category_lists_that_category(user, add_place):
+    await add_place("Caritas", category=PlaceCategory.CHARITY)
+    await add_place("Sorbillo")
+
+    assert await search_names(user, "charities in naples", **NEW_YORK) == ["Caritas"]
 
 
 async def test_every_word_is_required(user, add_place):

@@ -18,7 +18,7 @@ from pinpost.places.importing.records import (
     SkipReason,
     build_place_id,
 )
-from pinpost.places.models import USER_PLACE_NAMESPACE, PlaceCategory
+from pinpost.places.models import CATEGORIES_BY_LABEL, USER_PLACE_NAMESPACE, PlaceCategory
 from pinpost.places.schemas import MAX_COORDINATE_ERROR_METERS
 from pinpost.places.text import fold_name, split_words
 
@@ -38,11 +38,6 @@ HEADINGS_BY_COLUMN = {
     "lat": ("lat", "latitude"),
     "lon": ("lon", "longitude", "lng", "long"),
     "coordinate_error_meters": ("coordinateerrormeters",),
-}
-CATEGORIES_BY_LABEL = {category.value: category for category in PlaceCategory} | {
-    "restaurants": PlaceCategory.RESTAURANT,
-    "activities": PlaceCategory.ACTIVITY,
-    "charities": PlaceCategory.CHARITY,
 }
 NAMESPACED_ID = re.compile(r"([a-z][a-z0-9_-]{0,30}):(.+)")
 # Three digits after the separator are ambiguous: "1,000" is 1 or 1000.
