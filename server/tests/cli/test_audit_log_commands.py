@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.cli import run_command
 from tests.support.drops import create_opened_drop, create_sent_drop
-from tests.support.venue import ROUTING_NUMBER
+from tests.support.payouts import ROUTING_NUMBER
 
 
 async def list_entries(runtime, *options):

@@ -7,7 +7,8 @@ from tests.support.cli import run_command
 from tests.support.database_snapshot import read_all_rows
 from tests.support.drop_actions import create_charity, create_distant_place
 from tests.support.drops import create_draft, create_opened_drop, get_drop
-from tests.support.venue import ROUTING_NUMBER, VenueBrowser, create_signed_in_browser, enrol_venue
+from tests.support.payouts import ROUTING_NUMBER
+from tests.support.venue import VenueBrowser, create_signed_in_browser, enrol_venue
 
 ACCOUNT_NUMBER = "990011224821"
 

@@ -1,13 +1,11 @@
 import httpx
 from bs4 import BeautifulSoup
 
-from dev.fakes.outcomes import ACCOUNT_MASKS, Outcome
+from dev.fakes.outcomes import Outcome
 from pinpost.redemption.venue.enrolment import enrol_place
 from pinpost.scheduler import run_all_jobs
-from pinpost.wallet.payouts.accounts import set_place_payout_account
 from tests.support.clients import BASE_URL
-
-ROUTING_NUMBER = "123456780"
+from tests.support.payouts import set_payout_account
 
 
 class VenueBrowser:
@@ -78,11 +76,5 @@ async def create_signed_in_browser(app, place):
 
 
 async def start_payout(runtime, place, outcome=Outcome.SUCCESS):
-    await set_place_payout_account(
-        runtime,
-        place.id,
-        legal_name=place.name,
-        routing_number=ROUTING_NUMBER,
-        account_number=f"0000{ACCOUNT_MASKS[outcome]}",
-    )
+    await set_payout_account(runtime, place, outcome)
     await run_all_jobs(runtime)
