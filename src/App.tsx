@@ -1,0 +1,30 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { iconFontAssets } from '@/components/ui/Icon';
+import { Navigation } from '@/navigation/Navigation';
+import type { Services } from '@/services/ServicesContext';
+import { fontAssets } from '@/theme';
+
+import { AppProviders } from './AppProviders';
+
+// Navigation hides the splash screen once the stored state has loaded.
+void SplashScreen.preventAutoHideAsync();
+
+interface Props {
+  services: Services;
+}
+
+export function App({ services }: Props): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+
+  return (
+    <AppProviders services={services}>
+      <Navigation />
+    </AppProviders>
+  );
+}

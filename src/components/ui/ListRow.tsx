@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row, such as a badge or a chevron. */
+  trailing?: ReactNode;
+  /** A control beside the row, which screen readers reach separately. */
+  action?: ReactNode;
+  onPress?: () => void;
+  isSelected?: boolean;
+  /** The line limit of `title` and of `subtitle`; 0 for none. */
+  maxLineCount?: number;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  isSelected,
+  maxLineCount = 2,
+  'aria-label': accessibleLabel,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibleLabel}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibleLabel} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { createStyles, OUTLINE_WIDTH, radii, SCREEN_MARGIN, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const LIST_SNAP_POINTS = ['92%'];
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetControlProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface Props extends SheetControlProps, PropsWithChildren {
+  title: string;
+  /** `content` fits its children and scrolls them. `list` is tall, for a SheetList child. */
+  layout?: 'content' | 'list';
+}
+
+export function Sheet({ isOpen, onClose, title, layout = 'content', children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useHardwareBack(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.present();
+    } else if (isPresentedRef.current) {
+      sheetRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  /** Reports a dismissal by gesture. One that `isOpen` caused is already known to the parent. */
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, layout === 'list' && styles.fill]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="title" style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enableDynamicSizing={layout === 'content'}
+      snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
+      keyboardBehavior={layout === 'list' ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      {layout === 'list' ? (
+        content
+      ) : (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  background: {
+    ...outline,
+    margin: -OUTLINE_WIDTH,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 48, backgroundColor: colors.outline },
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  fill: { flex: 1 },
+}));

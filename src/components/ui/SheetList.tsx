@@ -1,0 +1,22 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme';
+
+/** A FlashList for a Sheet with `layout="list"`. */
+export function SheetList<Item>(props: FlashListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+
+  return (
+    <FlashList
+      renderScrollComponent={renderScrollComponent}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      {...props}
+    />
+  );
+}

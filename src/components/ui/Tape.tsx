@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+/** A strip of tape, centred on the top edge of its parent. */
+export function Tape(): ReactNode {
+  return <View style={useStyles().tape} />;
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  tape: {
+    ...outline,
+    position: 'absolute',
+    top: -11,
+    alignSelf: 'center',
+    width: 68,
+    height: 20,
+    backgroundColor: colors.tintViolet,
+    transform: [{ rotate: '3deg' }],
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+
+import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
+import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
+import { ProfileContext } from '@/session/ProfileContext';
+import { useGetProfileQuery } from '@/store/api/profile';
+
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactNode {
+  const profileQuery = useGetProfileQuery();
+  if (!profileQuery.data) {
+    return <ProfileLoadingScreen query={profileQuery} />;
+  }
+
+  return (
+    <ProfileContext value={profileQuery.data}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {profileQuery.data.displayName === '' ? (
+            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          ) : (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+            </>
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </ProfileContext>
+  );
+}

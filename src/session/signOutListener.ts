@@ -1,0 +1,30 @@
+import type { Persistor } from 'redux-persist';
+
+import { authApi } from '@/store/api/auth';
+import type { StartListening } from '@/store/types';
+
+import { signOut } from './actions';
+
+export function listenForSignOut(
+  startListening: StartListening,
+  persistor: Persistor,
+  endSession: () => Promise<void>,
+): void {
+  startListening({
+    actionCreator: signOut,
+    async effect({ payload: { isForced } }, { dispatch, unsubscribe }) {
+      // Requests in flight receive 401 and dispatch signOut again.
+      unsubscribe();
+      dispatch(authApi.util.resetApiState());
+      // Not awaited, so that sign-out works offline.
+      void dispatch(authApi.endpoints.revokeSession.initiate());
+
+      await persistor.flush();
+      persistor.pause();
+      if (!isForced) {
+        await persistor.purge();
+      }
+      await endSession();
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import { generatedApi } from './generated';
+
+export const authApi = generatedApi;
+
+export const { useSendSignInCodeMutation, useVerifySignInCodeMutation } = authApi;

@@ -1,0 +1,8 @@
+import { generatedApi } from './generated';
+import { KEEP_CACHED } from './offlineCache';
+
+export const profileApi = generatedApi.enhanceEndpoints({
+  endpoints: { getProfile: KEEP_CACHED },
+});
+
+export const { useGetProfileQuery, useUpdateProfileMutation } = profileApi;

@@ -1,0 +1,40 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { type Persistor, persistStore } from 'redux-persist';
+
+import { listenForSignOut } from '@/session/signOutListener';
+
+import { emptyApi } from './api/base';
+import type { StoreDependencies } from './dependencies';
+import { createRootReducer } from './rootReducer';
+import type { AppDispatch, RootState } from './types';
+
+export interface PersistedStore {
+  store: Store<RootState> & { dispatch: AppDispatch };
+  persistor: Persistor;
+}
+
+/** Creates the store of one session. A response that arrives late cannot reach the next one. */
+export function createStore(
+  dependencies: StoreDependencies,
+  endSession: () => Promise<void>,
+): PersistedStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({
+    extra: dependencies,
+  });
+  const store = configureStore({
+    reducer: createRootReducer(dependencies.session?.userId ?? 'anonymous'),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks traverse the whole cache on every action.
+        serializableCheck: false,
+        immutableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(emptyApi.middleware),
+  });
+  const persistor = persistStore(store);
+
+  listenForSignOut(listeners.startListening, persistor, endSession);
+  return { store, persistor };
+}

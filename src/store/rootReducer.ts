@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { emptyApi } from './api/base';
+import { offlineCacheOptions } from './api/offlineCache';
+import { persistSlice } from './persistence';
+import { draftsSlice } from './slices/drafts';
+import { preferencesSlice } from './slices/preferences';
+
+/** Account data is stored under `accountKey`, so one account never loads another's. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
+export function createRootReducer(accountKey: string) {
+  return combineReducers({
+    api: persistSlice(`${accountKey}:api`, emptyApi.reducer, offlineCacheOptions),
+    drafts: persistSlice(`${accountKey}:drafts`, draftsSlice.reducer),
+    preferences: persistSlice(`${accountKey}:preferences`, preferencesSlice.reducer),
+  });
+}

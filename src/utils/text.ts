@@ -1,0 +1,27 @@
+/** Counts as the server does, so an emoji outside the Basic Multilingual Plane counts once. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Removes the control and direction characters that contact apps add to copied text. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\p{Cc}\p{Cf}]/gu, '');
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns `text` in lower case and without accents, for comparison with a search query. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{Mn}/gu, '')
+    .toLowerCase()
+    .trim();
+}

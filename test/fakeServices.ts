@@ -1,0 +1,37 @@
+import { TextInput } from 'react-native';
+
+import type { Services } from '@/services/ServicesContext';
+import type { PermissionStatus } from '@/services/permissions';
+
+import { API_URL } from './mockServer';
+
+/** A permission that the user has not been asked for, and that becomes `answer` on request. */
+export function createFakePermission(answer: PermissionStatus = 'granted') {
+  let status: PermissionStatus = 'undetermined';
+  return {
+    getPermission: jest.fn(async () => status),
+    requestPermission: jest.fn(async () => (status = answer)),
+  };
+}
+
+function createFakeSecureStorage() {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    deleteItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeServices() {
+  return {
+    apiUrl: API_URL,
+    location: {
+      ...createFakePermission(),
+      getPosition: jest.fn(async () => ({ lat: 40.8497, lon: 14.2633, accuracyMeters: 10 })),
+    },
+    openSystemSettings: jest.fn(),
+    secureStorage: createFakeSecureStorage(),
+    SheetTextInput: TextInput,
+  } satisfies Services;
+}
