@@ -6,6 +6,8 @@ from typing import TypeVar
 from pydantic import EmailStr, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings
 
+from pinpost.tiles.archive import ArchivePath
+
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -27,7 +29,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr
     public_url: str
     media_directory: Path
-    mbtiles_path: Path = Path(__file__).parent / "data" / "map.mbtiles"
+    mbtiles_path: ArchivePath | None = None
 
     terms_url: HttpUrl | None = None
     privacy_url: HttpUrl | None = None

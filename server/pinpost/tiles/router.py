@@ -27,7 +27,7 @@ async def get_map_coverage(
     lat: Annotated[float, Query(ge=-90, le=90)],
     lon: Annotated[float, Query(ge=-180, le=180)],
 ) -> MapCoverage:
-    return await asyncio.to_thread(service.read_coverage, runtime.settings.mbtiles_path, lat, lon)
+    return await asyncio.to_thread(service.read_coverage, runtime.settings, lat, lon)
 
 
 @router.get("/{z}/{x}/{y}.png", response_class=PngResponse)
@@ -38,5 +38,5 @@ async def get_map_tile(
     y: TileCoordinate,
 ) -> PngResponse:
     tile = TileIndex(z, x, y)
-    image = await asyncio.to_thread(service.read_tile, runtime.settings.mbtiles_path, tile)
+    image = await asyncio.to_thread(service.read_tile_png, runtime.settings, tile)
     return PngResponse(image, headers={"Cache-Control": f"public, max-age={TILE_MAX_AGE_SECONDS}"})

@@ -1,59 +1,72 @@
-"""Reads a raster MBTiles file. Every function blocks, so routes call it in a thread."""
+"""Serves the operator's tiles, and the bundled ones where those are missing.
 
-import sqlite3
-from contextlib import closing
+Every function blocks, so routes call it in a thread.
+"""
+
+from collections.abc import Iterator
+from contextlib import ExitStack, contextmanager
 from io import BytesIO
-from pathlib import Path
+from typing import NamedTuple
 
-from markupsafe import Markup
 from PIL import Image
 
+from pinpost.config import Settings
 from pinpost.errors import NotFoundError
+from pinpost.tiles.archive import BUNDLED_MBTILES_PATH, Archive, open_archive
 from pinpost.tiles.grid import MAX_ZOOM, TileIndex, list_viewport_tiles
 from pinpost.tiles.schemas import MapCoverage
 
-# The width of the widest phones.
-VIEWPORT_SIZE_POINTS = 440
-TILE_CONDITION = "zoom_level = ? AND tile_column = ? AND tile_row = ?"
+
+class StoredTile(NamedTuple):
+    archive: Archive
+    content: bytes
 
 
-def open_archive(path: Path) -> closing[sqlite3.Connection]:
-    return closing(sqlite3.connect(f"{path.resolve().as_uri()}?mode=ro&immutable=1", uri=True))
+@contextmanager
+def open_archives(settings: Settings) -> Iterator[list[Archive]]:
+    paths = filter(None, [settings.mbtiles_path, BUNDLED_MBTILES_PATH])
+    with ExitStack() as stack:
+        yield [stack.enter_context(open_archive(path)) for path in paths]
 
 
-def read_tile(path: Path, tile: TileIndex) -> bytes:
-    with open_archive(path) as archive:
-        query = f"SELECT tile_data FROM tiles WHERE {TILE_CONDITION}"
-        row = archive.execute(query, tile.mbtiles_key).fetchone()
-    if row is None:
+def find_stored_tile(archives: list[Archive], tile: TileIndex) -> StoredTile | None:
+    for archive in archives:
+        if content := archive.find_tile(tile):
+            return StoredTile(archive, content)
+    return None
+
+
+def read_tile_png(settings: Settings, tile: TileIndex) -> bytes:
+    with open_archives(settings) as archives:
+        stored_tile = find_stored_tile(archives, tile)
+    if stored_tile is None:
         raise NotFoundError(f"Tile {tile.zoom}/{tile.x}/{tile.y} does not exist")
-    return bytes(row[0])
+    return convert_to_png(stored_tile.content)
 
 
-def read_coverage(path: Path, lat: float, lon: float) -> MapCoverage:
-    with open_archive(path) as archive:
-        return MapCoverage(
-            max_zoom=find_max_zoom(archive, lat, lon),
-            tile_size=read_sample_image(archive).width,
-            attribution=read_attribution(archive),
-        )
+def convert_to_png(content: bytes) -> bytes:
+    image = Image.open(BytesIO(content))
+    if image.format == "PNG":
+        return content
+    output = BytesIO()
+    image.save(output, "PNG")
+    return output.getvalue()
 
 
-def find_max_zoom(archive: sqlite3.Connection, lat: float, lon: float) -> int:
-    query = f"SELECT 1 FROM tiles WHERE {TILE_CONDITION}"
-    for zoom in range(MAX_ZOOM, -1, -1):
-        tiles = list_viewport_tiles(lat, lon, zoom, VIEWPORT_SIZE_POINTS)
-        if all(archive.execute(query, tile.mbtiles_key).fetchone() for tile in tiles):
-            return zoom
+def read_coverage(settings: Settings, lat: float, lon: float) -> MapCoverage:
+    with open_archives(settings) as archives:
+        for zoom in range(MAX_ZOOM, -1, -1):
+            tiles = sorted(list_viewport_tiles(lat, lon, zoom))
+            stored_tiles = list(filter(None, (find_stored_tile(archives, tile) for tile in tiles)))
+            if len(stored_tiles) == len(tiles):
+                return build_coverage(zoom, stored_tiles)
     raise NotFoundError(f"No zoom level has tiles around lat={lat}, lon={lon}")
 
 
-def read_sample_image(archive: sqlite3.Connection) -> Image.Image:
-    (tile_data,) = archive.execute("SELECT tile_data FROM tiles LIMIT 1").fetchone()
-    return Image.open(BytesIO(tile_data))
-
-
-def read_attribution(archive: sqlite3.Connection) -> str:
-    """Return the attribution as plain text. MBTiles allows HTML in it."""
-    row = archive.execute("SELECT value FROM metadata WHERE name = 'attribution'").fetchone()
-    return Markup(row[0]).striptags() if row else ""
+def build_coverage(zoom: int, stored_tiles: list[StoredTile]) -> MapCoverage:
+    attributions = {tile.archive.read_attribution() for tile in stored_tiles}
+    return MapCoverage(
+        max_zoom=zoom,
+        tile_size=Image.open(BytesIO(stored_tiles[0].content)).width,
+        attribution=" · ".join(sorted(filter(None, attributions))),
+    )
