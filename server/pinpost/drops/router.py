@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from pinpost.auth.dependencies import CurrentUser
 from pinpost.dependencies import ContextDependency
-from pinpost.drops import drafts, lifecycle, queries, scheduling, sending, views
+from pinpost.drops import drafts, lifecycle, queries, scheduling, sending, unread, views
 from pinpost.drops.models import DropStatus
 from pinpost.drops.schemas import (
     DraftUpdate,
@@ -14,6 +14,7 @@ from pinpost.drops.schemas import (
     DropSummary,
     RescheduleRequest,
     SendRequest,
+    UnreadCounts,
 )
 from pinpost.pagination import ItemList, PageRequestDependency
 
@@ -29,6 +30,11 @@ async def list_drops(
     status: Annotated[list[DropStatus] | None, Query(max_length=len(DropStatus))] = None,
 ) -> ItemList[DropSummary]:
     return await views.list_drops(context, user.id, role, status, page_request)
+
+
+@router.get("/unread")
+async def count_unread_drops(context: ContextDependency, user: CurrentUser) -> UnreadCounts:
+    return await unread.count_unread_drops(context, user.id)
 
 
 @router.get("/{drop_id}")

@@ -121,3 +121,10 @@ class DropDetail(DropSummary):
     )
     invite_status: InviteStatus | None = Field(description="For the sender only.")
     invite_url: str
+
+
+class UnreadCounts(Schema):
+    """For each role, the number of Drops that are unopened or have an unread reply."""
+
+    sender: int
+    recipient: int
