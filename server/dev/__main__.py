@@ -15,25 +15,18 @@ from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, create_temporary_database
 from dev.fakes.clock import FakeClock
 from dev.providers import create_fake_providers
+from dev.seed.service import seed_database
 from dev.settings import API_PORT, DevSettings
 from pinpost.database import migrate_database
-from pinpost.places.importing.service import load_bundled_places
-from pinpost.runtime import Runtime
-
-
-async def load_initial_data(runtime: Runtime) -> None:
-    await load_bundled_places(runtime)
-    # Uvicorn runs another event loop, which cannot use these connections.
-    await runtime.engine.dispose()
 
 
 def serve_api(settings: DevSettings, host: str) -> None:
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
+    asyncio.run(seed_database(settings))
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_dev_app(settings, create_fake_providers(settings, FakeClock()))
-    asyncio.run(load_initial_data(app.state.runtime))
     uvicorn.run(app, host=host, port=API_PORT, access_log=False, timeout_graceful_shutdown=2)
 
 
