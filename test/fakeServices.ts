@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
+import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
 import { API_URL } from './mockServer';
 
 /** A permission that the user has not been asked for, and that becomes `answer` on request. */
@@ -26,10 +27,12 @@ function createFakeSecureStorage() {
 export function createFakeServices() {
   return {
     apiUrl: API_URL,
+    files: createFakeFiles(),
     location: {
       ...createFakePermission(),
       getPosition: jest.fn(async () => ({ lat: 40.8497, lon: 14.2633, accuracyMeters: 10 })),
     },
+    mediaSources: createFakeMediaSources(),
     openSystemSettings: jest.fn(),
     secureStorage: createFakeSecureStorage(),
     SheetTextInput: TextInput,

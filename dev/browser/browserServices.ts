@@ -4,6 +4,8 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
+import { loadBrowserFiles } from './files';
+import { browserMediaSources } from './mediaSources';
 import { browserSecureStorage } from './secureStorage';
 
 export async function loadBrowserServices(apiUrl: string): Promise<Services> {
@@ -11,7 +13,9 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
 
   return {
     apiUrl,
+    files: await loadBrowserFiles(),
     location: deviceLocation,
+    mediaSources: browserMediaSources,
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),
     secureStorage: browserSecureStorage,
     SheetTextInput: TextInput,

@@ -3,13 +3,17 @@ import type { TextInputProps } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import type { FileService } from './files';
 import type { LocationService } from './location';
+import type { MediaSourceService } from './mediaSources';
 import type { SecureStorage } from './secureStorage';
 
 /** What the app needs from the device. The entry point passes the implementations in. */
 export interface Services {
   apiUrl: string;
+  files: FileService;
   location: LocationService;
+  mediaSources: MediaSourceService;
   openSystemSettings: () => void;
   secureStorage: SecureStorage;
   /** The text input that moves a bottom sheet above the keyboard. */

@@ -2,13 +2,17 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { openSettings } from 'expo-linking';
 
 import type { Services } from './ServicesContext';
+import { deviceFiles } from './files';
 import { deviceLocation } from './location';
+import { deviceMediaSources } from './mediaSources';
 import { deviceSecureStorage } from './secureStorage';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    files: deviceFiles,
     location: deviceLocation,
+    mediaSources: deviceMediaSources,
     openSystemSettings: () => void openSettings(),
     secureStorage: deviceSecureStorage,
     SheetTextInput: BottomSheetTextInput,

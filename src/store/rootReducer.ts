@@ -5,6 +5,7 @@ import { offlineCacheOptions } from './api/offlineCache';
 import { persistSlice } from './persistence';
 import { draftsSlice } from './slices/drafts';
 import { preferencesSlice } from './slices/preferences';
+import { uploadsPersistOptions, uploadsSlice } from './slices/uploads';
 
 /** Account data is stored under `accountKey`, so one account never loads another's. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
@@ -13,5 +14,6 @@ export function createRootReducer(accountKey: string) {
     api: persistSlice(`${accountKey}:api`, emptyApi.reducer, offlineCacheOptions),
     drafts: persistSlice(`${accountKey}:drafts`, draftsSlice.reducer),
     preferences: persistSlice(`${accountKey}:preferences`, preferencesSlice.reducer),
+    uploads: persistSlice(`${accountKey}:uploads`, uploadsSlice.reducer, uploadsPersistOptions),
   });
 }

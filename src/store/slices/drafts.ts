@@ -1,7 +1,12 @@
-import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createEntityAdapter,
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
-import type { Block, CardPage, PlacePublic } from '@/store/api/generated';
+import type { Block, CardPage, MediaPublic, PlacePublic } from '@/store/api/generated';
 import type { Recipient } from '@/utils/recipients';
 
 export interface DraftBlock extends Block {
@@ -27,17 +32,24 @@ export interface Draft extends DraftContent {
   id: string;
   /** The time of the last edit, in milliseconds since the epoch. */
   updatedAt: number;
+  /** The properties of the media that the draft had when it was loaded from the server. */
+  serverMedia: MediaPublic[];
 }
 
 const draftsAdapter = createEntityAdapter<Draft>({
   sortComparer: (first, second) => second.updatedAt - first.updatedAt,
 });
 const draftSelectors = draftsAdapter.getSelectors();
+const selectMediaById = createSelector([draftSelectors.selectAll], (drafts) => {
+  const mediaList = drafts.flatMap((draft) => draft.serverMedia);
+  return new Map(mediaList.map((media) => [media.id, media]));
+});
 
 export function createDraft(content: Partial<DraftContent> = {}): Draft {
   return {
     id: randomUUID(),
     updatedAt: Date.now(),
+    serverMedia: [],
     recipient: null,
     place: null,
     amountCents: null,
@@ -67,8 +79,9 @@ export const draftsSlice = createSlice({
   selectors: {
     selectDrafts: draftSelectors.selectAll,
     selectDraft: draftSelectors.selectById,
+    selectDraftMedia: (state, mediaId: string) => selectMediaById(state).get(mediaId),
   },
 });
 
 export const { addDraft, removeDraft, updateDraft } = draftsSlice.actions;
-export const { selectDraft, selectDrafts } = draftsSlice.selectors;
+export const { selectDraft, selectDraftMedia, selectDrafts } = draftsSlice.selectors;
