@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { mockServer } from './mockServer';
+import { resetWebSockets } from './mocks/webSocket';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -28,5 +29,6 @@ jest.mock('expo-localization', () => ({
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
   mockServer.reset();
+  resetWebSockets();
   await AsyncStorage.clear();
 });

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { ProfileContext } from '@/session/ProfileContext';
@@ -10,6 +11,7 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactNode {
+  useLiveUpdates();
   const profileQuery = useGetProfileQuery();
   if (!profileQuery.data) {
     return <ProfileLoadingScreen query={profileQuery} />;

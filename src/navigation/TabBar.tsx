@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatUnreadLabel, UnreadDot } from '@/components/ui/UnreadDot';
 import { createStyles, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import type { TabParamList } from './types';
@@ -31,7 +32,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           <Touchable
             key={key}
             role="tab"
-            aria-label={badge ? `${name}, ${badge} new` : name}
+            aria-label={formatUnreadLabel(name, badge)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
@@ -41,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 name={TAB_ICONS[name as keyof TabParamList]}
                 color={isSelected ? 'surface' : 'text'}
               />
-              {badge ? <View style={styles.badge} /> : null}
+              {badge ? <UnreadDot style={styles.badge} /> : null}
             </View>
             <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
               {name}
@@ -53,7 +54,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
+const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: OUTLINE_WIDTH,
@@ -70,14 +71,5 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.surface,
   },
   selectedIcon: { backgroundColor: colors.text },
-  badge: {
-    ...outline,
-    position: 'absolute',
-    top: 3,
-    right: 8,
-    width: 12,
-    height: 12,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
+  badge: { position: 'absolute', top: 3, right: 8 },
 }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityScreen } from '@/screens/activity/ActivityScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useCountUnreadDropsQuery } from '@/store/api/drops';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -11,13 +12,19 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  const { data: unreadCounts } = useCountUnreadDropsQuery();
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ tabBarBadge: unreadCounts && unreadCounts.sender + unreadCounts.recipient }}
+      />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -5,9 +5,10 @@ import { createStyles, radii } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { formatUnreadLabel, UnreadDot } from './UnreadDot';
 
 interface Props<Value> {
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; unreadCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -27,14 +28,21 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="tab"
+            aria-label={formatUnreadLabel(option.label, option.unreadCount)}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" align="center" color={isSelected ? 'surface' : 'text'}>
+              <Text
+                variant="label"
+                style={styles.label}
+                align="center"
+                color={isSelected ? 'surface' : 'text'}
+              >
                 {option.label}
               </Text>
+              {option.unreadCount ? <UnreadDot /> : null}
             </View>
           </Touchable>
         );
@@ -51,6 +59,15 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.surface,
   },
   target: { flex: 1, padding: 3 },
-  segment: { flexGrow: 1, minHeight: 38, justifyContent: 'center', borderRadius: 12 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 38,
+    justifyContent: 'center',
+    borderRadius: 12,
+  },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.text },
 }));

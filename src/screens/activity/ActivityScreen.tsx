@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
 import { useStartDraft } from '@/navigation/composeFlow';
 import type { TabScreenProps } from '@/navigation/types';
-import { useListDropPagesInfiniteQuery } from '@/store/api/drops';
+import { useCountUnreadDropsQuery, useListDropPagesInfiniteQuery } from '@/store/api/drops';
 import type { DropStatus } from '@/store/api/generated';
 
 const LISTED_STATUSES: DropStatus[] = [
@@ -43,6 +43,7 @@ const EMPTY_STATES = {
 
 export function ActivityScreen({ route, navigation }: TabScreenProps<'Activity'>): ReactNode {
   const role = route.params?.role ?? 'sender';
+  const { data: unreadCounts } = useCountUnreadDropsQuery();
   const startDraft = useStartDraft();
   const dropsQuery = useListDropPagesInfiniteQuery({ role, status: LISTED_STATUSES });
   // A redemption sends the sender no live event.
@@ -55,7 +56,10 @@ export function ActivityScreen({ route, navigation }: TabScreenProps<'Activity'>
         <>
           <Header variant="root" overline="Sent and received" title="Activity" />
           <SegmentedControl
-            options={SEGMENTS}
+            options={SEGMENTS.map((segment) => ({
+              ...segment,
+              unreadCount: unreadCounts?.[segment.value],
+            }))}
             value={role}
             onChange={(newRole) => navigation.setParams({ role: newRole })}
           />

@@ -43,6 +43,8 @@ export const dropsApi = generatedApi
       sendDrop: MOVES_MONEY,
       cancelDrop: MOVES_MONEY,
       checkInDrop: MOVES_MONEY,
+      copyDropToDraft: { invalidatesTags: ['drops', 'wallet'] },
+      resendInvite: CHANGES_DROP,
       openDrop: CHANGES_DROP,
       moveDrop: CHANGES_DROP,
       rescheduleDrop: CHANGES_DROP,
@@ -66,10 +68,13 @@ export const dropsApi = generatedApi
 export const {
   useCancelDropMutation,
   useCheckInDropMutation,
+  useCopyDropToDraftMutation,
+  useCountUnreadDropsQuery,
   useDeliverDropNowMutation,
   useGetDropQuery,
   useListDropPagesInfiniteQuery,
   useMoveDropMutation,
   useOpenDropMutation,
   useRescheduleDropMutation,
+  useResendInviteMutation,
 } = dropsApi;
