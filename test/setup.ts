@@ -20,7 +20,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
+jest.mock('expo-audio', () => jest.requireActual('./mocks/expoAudio'));
 jest.mock('expo-crypto', () => jest.requireActual('./mocks/expoCrypto'));
+jest.mock('expo-video', () => jest.requireActual('./mocks/expoVideo'));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'US', measurementSystem: 'metric' }],
   getCalendars: () => [{ uses24hourClock: true, timeZone: 'UTC' }],

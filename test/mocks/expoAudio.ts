@@ -1,0 +1,5 @@
+export { useMockPlayer as useAudioPlayer } from './mediaPlayer';
+
+export const setAudioModeAsync = jest.fn(async () => {});
+
+export const RecordingPresets = { HIGH_QUALITY: {} };
