@@ -4,6 +4,7 @@ import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
+import { createFakeDocuments, createFakeHostedPages } from './fakeWalletServices';
 import { API_URL } from './mockServer';
 
 /** A permission that the user has not been asked for, and that becomes `answer` on request. */
@@ -27,7 +28,9 @@ function createFakeSecureStorage() {
 export function createFakeServices() {
   return {
     apiUrl: API_URL,
+    documents: createFakeDocuments(),
     files: createFakeFiles(),
+    hostedPages: createFakeHostedPages(),
     location: {
       ...createFakePermission(),
       getPosition: jest.fn(async () => ({ lat: 40.8497, lon: 14.2633, accuracyMeters: 10 })),

@@ -4,7 +4,9 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
+import { browserDocuments } from './documents';
 import { loadBrowserFiles } from './files';
+import { browserHostedPages } from './hostedPages';
 import { browserMediaSources } from './mediaSources';
 import { browserSecureStorage } from './secureStorage';
 
@@ -13,7 +15,9 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
 
   return {
     apiUrl,
+    documents: browserDocuments,
     files: await loadBrowserFiles(),
+    hostedPages: browserHostedPages,
     location: deviceLocation,
     mediaSources: browserMediaSources,
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),

@@ -4,6 +4,11 @@ import type { ReactNode } from 'react';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
+import { AmountScreen } from '@/screens/compose/AmountScreen';
+import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
+import { BankAccountsScreen } from '@/screens/wallet/BankAccountsScreen';
+import { StatementsScreen } from '@/screens/wallet/StatementsScreen';
+import { WithdrawScreen } from '@/screens/wallet/WithdrawScreen';
 import { ProfileContext } from '@/session/ProfileContext';
 import { useGetProfileQuery } from '@/store/api/profile';
 
@@ -26,6 +31,11 @@ export function SignedInNavigator(): ReactNode {
           ) : (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Amount" component={AmountScreen} />
+              <Stack.Screen name="AddFunds" component={AddFundsScreen} />
+              <Stack.Screen name="Withdraw" component={WithdrawScreen} />
+              <Stack.Screen name="BankAccounts" component={BankAccountsScreen} />
+              <Stack.Screen name="Statements" component={StatementsScreen} />
             </>
           )}
         </Stack.Navigator>

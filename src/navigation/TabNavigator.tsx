@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityScreen } from '@/screens/activity/ActivityScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { WalletScreen } from '@/screens/wallet/WalletScreen';
 import { useCountUnreadDropsQuery } from '@/store/api/drops';
 
 import { TabBar } from './TabBar';
@@ -25,6 +26,7 @@ export function TabNavigator(): ReactNode {
         component={ActivityScreen}
         options={{ tabBarBadge: unreadCounts && unreadCounts.sender + unreadCounts.recipient }}
       />
+      <Tabs.Screen name="Wallet" component={WalletScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

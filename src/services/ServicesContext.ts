@@ -3,7 +3,9 @@ import type { TextInputProps } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import type { DocumentService } from './documents';
 import type { FileService } from './files';
+import type { HostedPageService } from './hostedPages';
 import type { LocationService } from './location';
 import type { MediaSourceService } from './mediaSources';
 import type { SecureStorage } from './secureStorage';
@@ -11,7 +13,9 @@ import type { SecureStorage } from './secureStorage';
 /** What the app needs from the device. The entry point passes the implementations in. */
 export interface Services {
   apiUrl: string;
+  documents: DocumentService;
   files: FileService;
+  hostedPages: HostedPageService;
   location: LocationService;
   mediaSources: MediaSourceService;
   openSystemSettings: () => void;

@@ -6,6 +6,7 @@ import { listenForSignOut } from '@/session/signOutListener';
 import { emptyApi } from './api/base';
 import type { StoreDependencies } from './dependencies';
 import { createRootReducer } from './rootReducer';
+import { deleteStatementsOnSignOut } from './statements';
 import type { AppDispatch, RootState } from './types';
 
 export interface PersistedStore {
@@ -35,6 +36,7 @@ export function createStore(
   });
   const persistor = persistStore(store);
 
+  deleteStatementsOnSignOut(listeners.startListening);
   listenForSignOut(listeners.startListening, persistor, endSession);
   return { store, persistor };
 }

@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Returning to Pinpost</title>
+<script>
+  window.close();
+</script>

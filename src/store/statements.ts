@@ -1,0 +1,20 @@
+import { signOut } from '@/session/actions';
+
+import type { AppThunk, StartListening } from './types';
+
+/** Downloads the PDF for `month` (YYYY-MM) and opens the share sheet. */
+export function shareStatement(month: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { services, session }) =>
+    services.documents.sharePdf({
+      url: `${services.apiUrl}/wallet/statements/${month}`,
+      headers: { Authorization: `Bearer ${session?.token}` },
+      fileName: `pinpost-statement-${month}.pdf`,
+    });
+}
+
+export function deleteStatementsOnSignOut(startListening: StartListening): void {
+  startListening({
+    actionCreator: signOut,
+    effect: (_action, { extra }) => extra.services.documents.deleteDownloads(),
+  });
+}

@@ -1,0 +1,10 @@
+export function createFakeHostedPages() {
+  return {
+    getReturnUrl: () => 'pinpost://hosted-page-return',
+    openPage: jest.fn(async () => {}),
+  };
+}
+
+export function createFakeDocuments() {
+  return { sharePdf: jest.fn(async () => {}), deleteDownloads: jest.fn() };
+}
