@@ -4,6 +4,7 @@ import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
+import { createFakeMaps } from './fakeMaps';
 import { createFakeDocuments, createFakeHostedPages } from './fakeWalletServices';
 import { API_URL } from './mockServer';
 
@@ -33,8 +34,10 @@ export function createFakeServices() {
     hostedPages: createFakeHostedPages(),
     location: {
       ...createFakePermission(),
+      areServicesEnabled: jest.fn(async () => true),
       getPosition: jest.fn(async () => ({ lat: 40.8497, lon: 14.2633, accuracyMeters: 10 })),
     },
+    maps: createFakeMaps(),
     mediaSources: createFakeMediaSources(),
     openSystemSettings: jest.fn(),
     secureStorage: createFakeSecureStorage(),

@@ -7,6 +7,7 @@ import { deviceLocation } from '@/services/location';
 import { browserDocuments } from './documents';
 import { loadBrowserFiles } from './files';
 import { browserHostedPages } from './hostedPages';
+import { browserMaps } from './maps';
 import { browserMediaSources } from './mediaSources';
 import { browserSecureStorage } from './secureStorage';
 
@@ -19,6 +20,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     files: await loadBrowserFiles(),
     hostedPages: browserHostedPages,
     location: deviceLocation,
+    maps: browserMaps,
     mediaSources: browserMediaSources,
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),
     secureStorage: browserSecureStorage,

@@ -16,6 +16,7 @@ export function createSimulatedLocation(device: LocationService): SimulatedLocat
     },
     getPermission: async () => (coordinates ? 'granted' : device.getPermission()),
     requestPermission: async () => (coordinates ? 'granted' : device.requestPermission()),
+    areServicesEnabled: async () => coordinates !== null || device.areServicesEnabled(),
     getPosition: async (precision) =>
       coordinates
         ? { lat: coordinates.lat, lon: coordinates.lon, accuracyMeters: SIMULATED_ACCURACY_METERS }

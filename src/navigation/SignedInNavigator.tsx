@@ -2,9 +2,13 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { ChangePlaceScreen } from '@/screens/activity/ChangePlaceScreen';
+import { GiftMapScreen } from '@/screens/activity/GiftMapScreen';
+import { RedeemScreen } from '@/screens/activity/RedeemScreen';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { AmountScreen } from '@/screens/compose/AmountScreen';
+import { PlaceScreen } from '@/screens/compose/PlaceScreen';
 import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
 import { BankAccountsScreen } from '@/screens/wallet/BankAccountsScreen';
 import { StatementsScreen } from '@/screens/wallet/StatementsScreen';
@@ -31,6 +35,10 @@ export function SignedInNavigator(): ReactNode {
           ) : (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Place" component={PlaceScreen} />
+              <Stack.Screen name="Redeem" component={RedeemScreen} />
+              <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
+              <Stack.Screen name="GiftMap" component={GiftMapScreen} />
               <Stack.Screen name="Amount" component={AmountScreen} />
               <Stack.Screen name="AddFunds" component={AddFundsScreen} />
               <Stack.Screen name="Withdraw" component={WithdrawScreen} />

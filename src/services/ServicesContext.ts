@@ -7,6 +7,7 @@ import type { DocumentService } from './documents';
 import type { FileService } from './files';
 import type { HostedPageService } from './hostedPages';
 import type { LocationService } from './location';
+import type { MapService } from './maps';
 import type { MediaSourceService } from './mediaSources';
 import type { SecureStorage } from './secureStorage';
 
@@ -17,6 +18,7 @@ export interface Services {
   files: FileService;
   hostedPages: HostedPageService;
   location: LocationService;
+  maps: MapService;
   mediaSources: MediaSourceService;
   openSystemSettings: () => void;
   secureStorage: SecureStorage;

@@ -6,6 +6,7 @@ import { deviceDocuments } from './documents';
 import { deviceFiles } from './files';
 import { deviceHostedPages } from './hostedPages';
 import { deviceLocation } from './location';
+import { deviceMaps } from './maps';
 import { deviceMediaSources } from './mediaSources';
 import { deviceSecureStorage } from './secureStorage';
 
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
     files: deviceFiles,
     hostedPages: deviceHostedPages,
     location: deviceLocation,
+    maps: deviceMaps,
     mediaSources: deviceMediaSources,
     openSystemSettings: () => void openSettings(),
     secureStorage: deviceSecureStorage,

@@ -12,6 +12,8 @@ export interface Position extends Coordinates {
 }
 
 export interface LocationService extends PermissionService {
+  /** Returns whether location is switched on for the whole device. */
+  areServicesEnabled(): Promise<boolean>;
   /** Takes one reading. Rejects if the permission is missing or location services are off. */
   getPosition(precision: 'precise' | 'approximate'): Promise<Position>;
 }
@@ -19,6 +21,7 @@ export interface LocationService extends PermissionService {
 export const deviceLocation: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  areServicesEnabled: () => Location.hasServicesEnabledAsync(),
 
   async getPosition(precision) {
     const { coords } = await Location.getCurrentPositionAsync({

@@ -13,3 +13,8 @@ export const CATEGORIES: Record<PlaceCategory, CategoryAppearance> = {
   activity: { label: 'Activity', icon: 'ticket-outline', tint: 'tintBlue' },
   charity: { label: 'Charity', icon: 'heart-outline', tint: 'tintGreen' },
 };
+
+/** The categories that users can add a place to, and move a gift to. */
+export const VISITABLE_CATEGORIES: PlaceCategory[] = ['restaurant', 'activity'];
+
+export const ALL_CATEGORIES: PlaceCategory[] = [...VISITABLE_CATEGORIES, 'charity'];

@@ -2,7 +2,13 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform } from 'redux-persist';
 
 /** The endpoints whose responses survive a restart. Each also spreads `KEEP_CACHED`. */
-const OFFLINE_ENDPOINT_NAMES = ['getProfile', 'getDrop', 'listDropPages', 'listFavorites'];
+const OFFLINE_ENDPOINT_NAMES = [
+  'getProfile',
+  'getDrop',
+  'listDropPages',
+  'listFavorites',
+  'getMapCoverage',
+];
 
 export const KEEP_CACHED = { keepUnusedDataFor: Infinity };
 
