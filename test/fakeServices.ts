@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
+import { FakeViewfinder, pickFakeFile } from './fakeCapture';
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
 import { createFakeMaps } from './fakeMaps';
 import { createFakeDocuments, createFakeHostedPages } from './fakeWalletServices';
@@ -30,6 +31,7 @@ export function createFakeServices() {
   return {
     apiUrl: API_URL,
     documents: createFakeDocuments(),
+    camera: { ...createFakePermission(), Viewfinder: FakeViewfinder },
     files: createFakeFiles(),
     hostedPages: createFakeHostedPages(),
     location: {
@@ -38,7 +40,9 @@ export function createFakeServices() {
       getPosition: jest.fn(async () => ({ lat: 40.8497, lon: 14.2633, accuracyMeters: 10 })),
     },
     maps: createFakeMaps(),
+    mediaLibrary: { ...createFakePermission(), pickFile: jest.fn(pickFakeFile) },
     mediaSources: createFakeMediaSources(),
+    microphone: createFakePermission(),
     openSystemSettings: jest.fn(),
     secureStorage: createFakeSecureStorage(),
     SheetTextInput: TextInput,

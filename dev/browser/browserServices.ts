@@ -5,10 +5,13 @@ import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
 import { browserDocuments } from './documents';
+import { browserCamera } from './camera';
 import { loadBrowserFiles } from './files';
 import { browserHostedPages } from './hostedPages';
 import { browserMaps } from './maps';
+import { browserMediaLibrary } from './mediaLibrary';
 import { browserMediaSources } from './mediaSources';
+import { createBrowserPermission } from './permissions';
 import { browserSecureStorage } from './secureStorage';
 
 export async function loadBrowserServices(apiUrl: string): Promise<Services> {
@@ -17,11 +20,14 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
   return {
     apiUrl,
     documents: browserDocuments,
+    camera: browserCamera,
     files: await loadBrowserFiles(),
     hostedPages: browserHostedPages,
     location: deviceLocation,
     maps: browserMaps,
+    mediaLibrary: browserMediaLibrary,
     mediaSources: browserMediaSources,
+    microphone: createBrowserPermission('microphone'),
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),
     secureStorage: browserSecureStorage,
     SheetTextInput: TextInput,

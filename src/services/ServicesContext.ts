@@ -4,22 +4,28 @@ import type { TextInputProps } from 'react-native';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { DocumentService } from './documents';
+import type { CameraService } from './camera';
 import type { FileService } from './files';
 import type { HostedPageService } from './hostedPages';
 import type { LocationService } from './location';
 import type { MapService } from './maps';
+import type { MediaLibraryService } from './mediaLibrary';
 import type { MediaSourceService } from './mediaSources';
+import type { PermissionService } from './permissions';
 import type { SecureStorage } from './secureStorage';
 
 /** What the app needs from the device. The entry point passes the implementations in. */
 export interface Services {
   apiUrl: string;
   documents: DocumentService;
+  camera: CameraService;
   files: FileService;
   hostedPages: HostedPageService;
   location: LocationService;
   maps: MapService;
+  mediaLibrary: MediaLibraryService;
   mediaSources: MediaSourceService;
+  microphone: PermissionService;
   openSystemSettings: () => void;
   secureStorage: SecureStorage;
   /** The text input that moves a bottom sheet above the keyboard. */

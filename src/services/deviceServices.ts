@@ -3,22 +3,28 @@ import { openSettings } from 'expo-linking';
 
 import type { Services } from './ServicesContext';
 import { deviceDocuments } from './documents';
+import { deviceCamera } from './camera';
 import { deviceFiles } from './files';
 import { deviceHostedPages } from './hostedPages';
 import { deviceLocation } from './location';
 import { deviceMaps } from './maps';
+import { deviceMediaLibrary } from './mediaLibrary';
 import { deviceMediaSources } from './mediaSources';
+import { deviceMicrophone } from './microphone';
 import { deviceSecureStorage } from './secureStorage';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     documents: deviceDocuments,
+    camera: deviceCamera,
     files: deviceFiles,
     hostedPages: deviceHostedPages,
     location: deviceLocation,
     maps: deviceMaps,
+    mediaLibrary: deviceMediaLibrary,
     mediaSources: deviceMediaSources,
+    microphone: deviceMicrophone,
     openSystemSettings: () => void openSettings(),
     secureStorage: deviceSecureStorage,
     SheetTextInput: BottomSheetTextInput,

@@ -4,7 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,9 +34,18 @@ interface Props extends SheetControlProps, PropsWithChildren {
   title: string;
   /** `content` fits its children and scrolls them. `list` is tall, for a SheetList child. */
   layout?: 'content' | 'list';
+  /** False disables swiping down and tapping the backdrop. A change remounts the children. */
+  closesByGesture?: boolean;
 }
 
-export function Sheet({ isOpen, onClose, title, layout = 'content', children }: Props): ReactNode {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  layout = 'content',
+  closesByGesture = true,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -83,9 +99,11 @@ export function Sheet({ isOpen, onClose, title, layout = 'content', children }: 
       snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
       keyboardBehavior={layout === 'list' ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enableContentPanningGesture={closesByGesture}
+      enableHandlePanningGesture={closesByGesture}
+      backdropComponent={closesByGesture ? Backdrop : InertBackdrop}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      handleIndicatorStyle={closesByGesture ? styles.handle : styles.hiddenHandle}
       onDismiss={handleDismiss}
     >
       {layout === 'list' ? (
@@ -102,8 +120,12 @@ export function Sheet({ isOpen, onClose, title, layout = 'content', children }: 
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} pressBehavior="none" accessible={false} />;
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({
@@ -116,6 +138,7 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.surface,
   },
   handle: { width: 48, backgroundColor: colors.outline },
+  hiddenHandle: { height: 0 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   fill: { flex: 1 },

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import type { SheetControlProps } from '@/components/ui/Sheet';
+import type { LocalMedia } from '@/store/slices/uploads';
+
+export interface CaptureSheetProps extends SheetControlProps {
+  /** The sheet closes when this resolves. If it rejects, the sheet keeps the media. */
+  onCapture: (media: LocalMedia) => unknown;
+}
+
+export interface CaptureSubmission {
+  /** Passes the media to `onCapture`, then closes the sheet. Never rejects. */
+  submit: (media: LocalMedia | Promise<LocalMedia>) => Promise<void>;
+  /** Stays true while the sheet closes, so that the media cannot be submitted twice. */
+  isSubmitting: boolean;
+  errorMessage: string | null;
+}
+
+export function useCaptureSubmission({ onCapture, onClose }: CaptureSheetProps): CaptureSubmission {
+  const [status, setStatus] = useState<'idle' | 'submitting' | 'failed'>('idle');
+
+  async function submitMedia(media: LocalMedia | Promise<LocalMedia>): Promise<void> {
+    setStatus('submitting');
+    try {
+      await onCapture(await media);
+      onClose();
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  return {
+    submit: submitMedia,
+    isSubmitting: status === 'submitting',
+    errorMessage:
+      status === 'failed'
+        ? 'We couldn’t save that. Check that your phone has free space, then try again.'
+        : null,
+  };
+}
