@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ChangePlaceScreen } from '@/screens/activity/ChangePlaceScreen';
 import { GiftMapScreen } from '@/screens/activity/GiftMapScreen';
@@ -16,10 +17,12 @@ import { WithdrawScreen } from '@/screens/wallet/WithdrawScreen';
 import { ProfileContext } from '@/session/ProfileContext';
 import { useGetProfileQuery } from '@/store/api/profile';
 
+import { wrapComposeScreen } from './DraftBoundary';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactNode {
+  useBackgroundSync();
   useLiveUpdates();
   const profileQuery = useGetProfileQuery();
   if (!profileQuery.data) {
@@ -29,7 +32,7 @@ export function SignedInNavigator(): ReactNode {
   return (
     <ProfileContext value={profileQuery.data}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={wrapComposeScreen} screenOptions={{ headerShown: false }}>
           {profileQuery.data.displayName === '' ? (
             <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
           ) : (

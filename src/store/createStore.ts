@@ -5,6 +5,9 @@ import { listenForSignOut } from '@/session/signOutListener';
 
 import { emptyApi } from './api/base';
 import type { StoreDependencies } from './dependencies';
+import { listenForDraftSync } from './drafts/syncListener';
+import { deleteUnusedData } from './drafts/thunks';
+import { listenForOpenedCards } from './imageCacheListener';
 import { createRootReducer } from './rootReducer';
 import { deleteStatementsOnSignOut } from './statements';
 import type { AppDispatch, RootState } from './types';
@@ -34,9 +37,13 @@ export function createStore(
         .prepend(listeners.middleware)
         .concat(emptyApi.middleware),
   });
-  const persistor = persistStore(store);
+  const persistor = persistStore(store, null, () => store.dispatch(deleteUnusedData()));
 
   deleteStatementsOnSignOut(listeners.startListening);
   listenForSignOut(listeners.startListening, persistor, endSession);
+  if (dependencies.session) {
+    listenForDraftSync(listeners.startListening);
+    listenForOpenedCards(listeners.startListening);
+  }
   return { store, persistor };
 }

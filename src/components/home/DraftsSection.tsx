@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { CATEGORIES } from '@/components/places/categories';
+import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { useAppSelector } from '@/store/hooks';
-import { type Draft, selectDrafts } from '@/store/slices/drafts';
+import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
+import { useSheet } from '@/hooks/useSheet';
+import { deleteDraft, syncDrafts } from '@/store/drafts/thunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { type Draft, selectEditedDrafts } from '@/store/slices/drafts';
 import { formatAge } from '@/utils/dates';
 import { formatCentsShort } from '@/utils/money';
 import { getRecipientShortName } from '@/utils/recipients';
@@ -16,8 +21,30 @@ import { formatCount, joinDetails } from '@/utils/text';
 
 const NO_CATEGORY = { icon: 'create-outline', tint: 'tintIndigo' } as const;
 
+function formatTitle({ recipient, amountCents }: Draft): string {
+  return joinDetails(
+    recipient ? `For ${getRecipientShortName(recipient)}` : 'New Drop',
+    amountCents !== null && formatCentsShort(amountCents),
+  );
+}
+
 export function DraftsSection(): ReactNode {
-  const drafts = useAppSelector(selectDrafts);
+  const dispatch = useAppDispatch();
+  const drafts = useAppSelector(selectEditedDrafts);
+  const deletionSheet = useSheet();
+  const [draftToDelete, setDraftToDelete] = useState<Draft>();
+
+  useRefetchOnScreenFocus(useCallback(() => dispatch(syncDrafts()), [dispatch]));
+
+  function requestDeletion(draft: Draft): void {
+    setDraftToDelete(draft);
+    deletionSheet.open();
+  }
+
+  function confirmDeletion(draft: Draft): void {
+    deletionSheet.close();
+    void dispatch(deleteDraft(draft));
+  }
 
   return (
     <Section title="Drafts">
@@ -30,27 +57,53 @@ export function DraftsSection(): ReactNode {
           />
         )}
         {drafts.map((draft) => (
-          <DraftRow key={draft.id} draft={draft} />
+          <DraftRow key={draft.id} draft={draft} onDelete={() => requestDeletion(draft)} />
         ))}
       </ListCard>
+      {draftToDelete && (
+        <ConfirmationSheet
+          {...deletionSheet.props}
+          title="Delete this draft?"
+          message={`“${formatTitle(draftToDelete)}” and everything on its pages will be gone from all your devices.`}
+          confirmLabel="Delete draft"
+          dismissLabel="Keep it"
+          isDestructive
+          onConfirm={() => confirmDeletion(draftToDelete)}
+        />
+      )}
     </Section>
   );
 }
 
-function DraftRow({ draft }: { draft: Draft }): ReactNode {
+interface RowProps {
+  draft: Draft;
+  onDelete: () => void;
+}
+
+function DraftRow({ draft, onDelete }: RowProps): ReactNode {
   const navigation = useNavigation();
-  const { recipient, place, amountCents, pages } = draft;
+  const { place, pages, updatedAt, copyReason } = draft;
   const { icon, tint } = place ? CATEGORIES[place.category] : NO_CATEGORY;
+  const title = formatTitle(draft);
 
   return (
     <ListRow
       leading={<IconTile icon={icon} tint={tint} tiltDegrees={-3} />}
-      title={joinDetails(
-        recipient ? `For ${getRecipientShortName(recipient)}` : 'New Drop',
-        amountCents !== null && formatCentsShort(amountCents),
+      title={title}
+      subtitle={joinDetails(
+        place?.name ?? 'No place yet',
+        formatCount(pages.length, 'page'),
+        formatAge(updatedAt),
       )}
-      subtitle={joinDetails(place?.name ?? 'No place yet', formatCount(pages.length, 'page'))}
-      trailing={<Text variant="secondary">{formatAge(draft.updatedAt)}</Text>}
+      trailing={copyReason && <Badge label="Copy" tint="tintYellow" />}
+      action={
+        <IconButton
+          icon="trash-outline"
+          label={`Delete draft: ${title}`}
+          color="textSecondary"
+          onPress={onDelete}
+        />
+      }
       onPress={() => navigation.navigate('Composer', { draftId: draft.id })}
     />
   );

@@ -47,8 +47,22 @@ export const uploadsSlice = createSlice({
     addUpload: uploadsAdapter.addOne,
     updateUpload: uploadsAdapter.updateOne,
     removeUploads: uploadsAdapter.removeMany,
+    markUploadRegistered(state, { payload: id }: PayloadAction<string>) {
+      const upload = state.entities[id];
+      if (upload?.state === 'local') {
+        upload.state = 'uploading';
+      }
+    },
     retryUpload(state, { payload: id }: PayloadAction<string>) {
       uploadsAdapter.updateOne(state, { id, changes: { failureCode: null } });
+    },
+    /** Queues finished uploads again. The server reports those that it still has as done. */
+    restartUploads(state, { payload: ids }: PayloadAction<string[]>) {
+      for (const upload of Object.values(state.entities)) {
+        if (upload.state === 'done' && ids.includes(upload.id)) {
+          upload.state = 'local';
+        }
+      }
     },
     setUploadProgress(state, { payload }: PayloadAction<{ id: string; progress: number }>) {
       state.progressById[payload.id] = payload.progress;
@@ -66,12 +80,17 @@ export const uploadsSlice = createSlice({
   selectors: {
     selectUpload: uploadSelectors.selectById,
     selectUploads: uploadSelectors.selectAll,
-    selectUploadsById: uploadSelectors.selectEntities,
     selectUploadProgress: (state, id: string) => state.progressById[id] ?? 0,
   },
 });
 
-export const { addUpload, removeUploads, retryUpload, setUploadProgress, updateUpload } =
-  uploadsSlice.actions;
-export const { selectUpload, selectUploadProgress, selectUploads, selectUploadsById } =
-  uploadsSlice.selectors;
+export const {
+  addUpload,
+  markUploadRegistered,
+  removeUploads,
+  restartUploads,
+  retryUpload,
+  setUploadProgress,
+  updateUpload,
+} = uploadsSlice.actions;
+export const { selectUpload, selectUploadProgress, selectUploads } = uploadsSlice.selectors;

@@ -1,0 +1,28 @@
+import {
+  createSyncRecord,
+  type Draft,
+  selectEditedDrafts,
+  selectSyncRecords,
+  type SyncRecord,
+} from '@/store/slices/drafts';
+import type { RootState } from '@/store/types';
+import { selectUnfinishedUploads } from '@/store/uploads/selectors';
+
+import { serializeDraft } from './conversion';
+
+export function selectSyncRecord(state: RootState, draftId: string): SyncRecord {
+  return selectSyncRecords(state)[draftId] ?? createSyncRecord(draftId);
+}
+
+export function selectHasUnsavedChanges(state: RootState, draft: Draft): boolean {
+  const { savedJson, pendingJson } = selectSyncRecord(state, draft.id);
+  return pendingJson !== null || savedJson !== serializeDraft(draft);
+}
+
+/** Returns whether a draft's edit or a file exists only on this phone. */
+export function selectHasUnsyncedWork(state: RootState): boolean {
+  return (
+    selectUnfinishedUploads(state).length > 0 ||
+    selectEditedDrafts(state).some((draft) => selectHasUnsavedChanges(state, draft))
+  );
+}
