@@ -6,6 +6,7 @@ import { HomeScreen } from '@/screens/home/HomeScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
 import { useCountUnreadDropsQuery } from '@/store/api/drops';
+import { useListFavoritesQuery } from '@/store/api/places';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -14,6 +15,8 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { data: unreadCounts } = useCountUnreadDropsQuery();
+  // Stores the favorites before the Place step first needs them, which may be offline.
+  useListFavoritesQuery();
 
   return (
     <Tabs.Navigator

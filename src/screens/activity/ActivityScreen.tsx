@@ -5,6 +5,7 @@ import { EnvelopesSkeleton } from '@/components/skeletons/EnvelopesSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -54,7 +55,22 @@ export function ActivityScreen({ route, navigation }: TabScreenProps<'Activity'>
       layout="list"
       header={
         <>
-          <Header variant="root" overline="Sent and received" title="Activity" />
+          <Header
+            variant="root"
+            overline="Sent and received"
+            title="Activity"
+            trailing={
+              role === 'recipient' && (
+                <IconButton
+                  icon="map-outline"
+                  label="Gift map"
+                  tint="tintBlue"
+                  tiltDegrees={3}
+                  onPress={() => navigation.navigate('GiftMap')}
+                />
+              )
+            }
+          />
           <SegmentedControl
             options={SEGMENTS.map((segment) => ({
               ...segment,

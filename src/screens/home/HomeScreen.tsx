@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DraftsSection } from '@/components/home/DraftsSection';
+import { NearbyGiftNotice } from '@/components/redeem/NearbyGiftNotice';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IntroCard } from '@/components/ui/IntroCard';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
       >
         <Button label="New Drop" icon="add" onPress={() => startDraft()} />
       </IntroCard>
+      <NearbyGiftNotice />
       <DraftsSection />
     </Screen>
   );
