@@ -6,5 +6,10 @@ export function createFakeHostedPages() {
 }
 
 export function createFakeDocuments() {
-  return { sharePdf: jest.fn(async () => {}), deleteDownloads: jest.fn() };
+  return {
+    sharePdf: jest.fn(async () => {}),
+    deleteDownloads: jest.fn(),
+    openFile: jest.fn(async () => new Blob(['photo'], { type: 'image/jpeg' })),
+    deleteFile: jest.fn(),
+  };
 }

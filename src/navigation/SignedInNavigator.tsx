@@ -12,6 +12,7 @@ import { AmountScreen } from '@/screens/compose/AmountScreen';
 import { PlaceScreen } from '@/screens/compose/PlaceScreen';
 import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
 import { BankAccountsScreen } from '@/screens/wallet/BankAccountsScreen';
+import { IdentityCheckScreen } from '@/screens/wallet/IdentityCheckScreen';
 import { StatementsScreen } from '@/screens/wallet/StatementsScreen';
 import { WithdrawScreen } from '@/screens/wallet/WithdrawScreen';
 import { ProfileContext } from '@/session/ProfileContext';
@@ -47,6 +48,7 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="Withdraw" component={WithdrawScreen} />
               <Stack.Screen name="BankAccounts" component={BankAccountsScreen} />
               <Stack.Screen name="Statements" component={StatementsScreen} />
+              <Stack.Screen name="IdentityCheck" component={IdentityCheckScreen} />
             </>
           )}
         </Stack.Navigator>

@@ -11,7 +11,6 @@ import { Postage } from '@/components/ui/Postage';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { TransferPublic } from '@/store/api/generated';
-import { spacing } from '@/theme';
 import { formatDayAndTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { formatTransferMethod, hasTransferFailed } from '@/utils/transfers';

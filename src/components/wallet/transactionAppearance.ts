@@ -31,10 +31,14 @@ export function getDisplayStatus({ type, transfer }: TransactionPublic): Transfe
   return transfer && type !== 'reversal' ? transfer.status : 'completed';
 }
 
+/** `name` is a phone number or an e-mail address if the sender entered no other. */
+function formatCounterparty(name: string): string {
+  return name.startsWith('+') ? formatPhone(name) : getFirstName(name);
+}
+
 export function getTransactionAppearance(transaction: TransactionPublic): TransactionAppearance {
   const { type, status, amountCents, gift } = transaction;
-  // The name is a phone number or an e-mail address if the sender entered no other.
-  const name = formatPhone(getFirstName(gift?.counterpartyName ?? 'someone'));
+  const name = formatCounterparty(gift?.counterpartyName ?? 'someone');
 
   switch (type) {
     case 'topup':

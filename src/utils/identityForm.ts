@@ -1,0 +1,56 @@
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
+import { isFuture } from 'date-fns/isFuture';
+import { type input, minLength, object, pipe, refine, string, transform, trim } from 'zod/mini';
+
+import type { IdentityCheckSummary } from '@/store/api/generated';
+
+import { countCodePoints } from './text';
+import { legalNameField } from './walletFields';
+
+const MAX_ADDRESS_LENGTH = 300;
+const MIN_BIRTH_YEAR = 1900;
+
+export interface DateParts {
+  month: string;
+  day: string;
+  year: string;
+}
+
+/** Returns `parts` as YYYY-MM-DD, or null unless they are a past date with a four-digit year. */
+export function parseDateOfBirth(parts: DateParts): string | null {
+  const [year, monthIndex, day] = [Number(parts.year), Number(parts.month) - 1, Number(parts.day)];
+  const date = new Date(year, monthIndex, day);
+  const isValid = year >= MIN_BIRTH_YEAR && isExists(year, monthIndex, day) && !isFuture(date);
+  return isValid ? format(date, 'yyyy-MM-dd') : null;
+}
+
+export const identitySchema = object({
+  legalName: legalNameField,
+  dateOfBirth: pipe(
+    transform(parseDateOfBirth),
+    string('Enter a real date of birth, with a four-digit year.'),
+  ),
+  address: string().check(
+    trim(),
+    minLength(1, 'Enter your home address.'),
+    refine(
+      (address) => countCodePoints(address) <= MAX_ADDRESS_LENGTH,
+      `Use at most ${MAX_ADDRESS_LENGTH} characters.`,
+    ),
+  ),
+  photoUri: string().check(minLength(1, 'Add a photo of your ID.')),
+});
+
+/** A resubmission keeps the answers of `previousCheck`. Its photo was deleted at the decision. */
+export function getIdentityDefaults(
+  previousCheck: IdentityCheckSummary | undefined,
+): input<typeof identitySchema> {
+  const [year = '', month = '', day = ''] = previousCheck?.dateOfBirth.split('-') ?? [];
+  return {
+    legalName: previousCheck?.legalName ?? '',
+    dateOfBirth: { month, day, year },
+    address: previousCheck?.address ?? '',
+    photoUri: '',
+  };
+}
