@@ -1,23 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { CATEGORIES } from '@/components/places/categories';
 import type { PlacePublic } from '@/store/api/generated';
 
 import { PinMap } from './PinMap';
-import type { Pin } from './markers';
-
-export function buildPlacePin(place: PlacePublic, isSelected: boolean): Pin {
-  const { icon, tint } = CATEGORIES[place.category];
-  return {
-    id: place.id,
-    lat: place.lat,
-    lon: place.lon,
-    label: place.name,
-    icon,
-    tint,
-    isSelected,
-  };
-}
+import { buildPlacePin } from './markers';
 
 interface Props {
   place: PlacePublic;

@@ -1,6 +1,8 @@
+import { CATEGORIES } from '@/components/places/categories';
 import type { IconName } from '@/components/ui/Icon';
 import type { Coordinates } from '@/services/location';
 import type { MapMarker } from '@/services/maps';
+import type { PlacePublic } from '@/store/api/generated';
 import type { Tint } from '@/theme';
 import { type Camera, type Point, projectToMap, type Size } from '@/utils/mapCamera';
 
@@ -15,6 +17,19 @@ export interface Pin extends Coordinates {
   tint: Tint;
   isSelected: boolean;
   onPress?: () => void;
+}
+
+export function buildPlacePin(place: PlacePublic, isSelected: boolean): Pin {
+  const { icon, tint } = CATEGORIES[place.category];
+  return {
+    id: place.id,
+    lat: place.lat,
+    lon: place.lon,
+    label: place.name,
+    icon,
+    tint,
+    isSelected,
+  };
 }
 
 function isInside({ x, y }: Point, { width, height }: Size): boolean {

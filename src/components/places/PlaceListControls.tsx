@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PinMap } from '@/components/maps/PinMap';
-import { buildPlacePin } from '@/components/maps/PlaceMap';
+import { buildPlacePin } from '@/components/maps/markers';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -1,6 +1,5 @@
 import { isSealed } from '@/components/drops/dropStatus';
-import { buildPlacePin } from '@/components/maps/PlaceMap';
-import type { Pin } from '@/components/maps/markers';
+import { buildPlacePin, type Pin } from '@/components/maps/markers';
 import type { DropSummary } from '@/store/api/generated';
 import { roundCoordinates } from '@/utils/coordinates';
 import { formatCentsShort } from '@/utils/money';

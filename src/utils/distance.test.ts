@@ -1,0 +1,25 @@
+import { formatDistance, getDistanceMeters } from './distance';
+
+test('measures the distance from London to Paris', () => {
+  const meters = getDistanceMeters({ lat: 51.5074, lon: -0.1278 }, { lat: 48.8566, lon: 2.3522 });
+
+  expect(Math.round(meters / 1000)).toBe(344);
+});
+
+test('measures across the antimeridian', () => {
+  const meters = getDistanceMeters({ lat: 0, lon: 179.999 }, { lat: 0, lon: -179.999 });
+
+  expect(Math.round(meters)).toBe(222);
+});
+
+test.each([
+  [2, 'metric', '10 m'],
+  [404, 'metric', '400 m'],
+  [998, 'metric', '1 km'],
+  [1640, 'metric', '1.6 km'],
+  [7_071_400, 'metric', '7,071 km'],
+  [40, 'us', '130 ft'],
+  [2000, 'uk', '1.2 mi'],
+])('formats %d metres in the %s system as %s', (meters, system, expected) => {
+  expect(formatDistance(meters, system)).toBe(expected);
+});
