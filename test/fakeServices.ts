@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
+import { FakeDateTimeInput } from './FakeDateTimeInput';
 import { FakeViewfinder, pickFakeFile } from './fakeCapture';
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
 import { createFakeMaps } from './fakeMaps';
@@ -32,6 +33,7 @@ export function createFakeServices() {
     apiUrl: API_URL,
     documents: createFakeDocuments(),
     camera: { ...createFakePermission(), Viewfinder: FakeViewfinder },
+    DateTimeInput: FakeDateTimeInput,
     files: createFakeFiles(),
     hostedPages: createFakeHostedPages(),
     location: {

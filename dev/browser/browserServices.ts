@@ -4,8 +4,9 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
-import { browserDocuments } from './documents';
 import { browserCamera } from './camera';
+import { BrowserDateTimeInput } from './dateTimeInput';
+import { browserDocuments } from './documents';
 import { loadBrowserFiles } from './files';
 import { browserHostedPages } from './hostedPages';
 import { browserMaps } from './maps';
@@ -21,6 +22,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     apiUrl,
     documents: browserDocuments,
     camera: browserCamera,
+    DateTimeInput: BrowserDateTimeInput,
     files: await loadBrowserFiles(),
     hostedPages: browserHostedPages,
     location: deviceLocation,

@@ -10,6 +10,8 @@ import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { AmountScreen } from '@/screens/compose/AmountScreen';
 import { PlaceScreen } from '@/screens/compose/PlaceScreen';
+import { ReviewScreen } from '@/screens/compose/ReviewScreen';
+import { SendConfirmationScreen } from '@/screens/compose/SendConfirmationScreen';
 import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
 import { BankAccountsScreen } from '@/screens/wallet/BankAccountsScreen';
 import { IdentityCheckScreen } from '@/screens/wallet/IdentityCheckScreen';
@@ -44,6 +46,12 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
               <Stack.Screen name="GiftMap" component={GiftMapScreen} />
               <Stack.Screen name="Amount" component={AmountScreen} />
+              <Stack.Screen name="Review" component={ReviewScreen} />
+              <Stack.Screen
+                name="SendConfirmation"
+                component={SendConfirmationScreen}
+                options={{ animation: 'none' }}
+              />
               <Stack.Screen name="AddFunds" component={AddFundsScreen} />
               <Stack.Screen name="Withdraw" component={WithdrawScreen} />
               <Stack.Screen name="BankAccounts" component={BankAccountsScreen} />

@@ -3,8 +3,9 @@ import type { TextInputProps } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-import type { DocumentService } from './documents';
 import type { CameraService } from './camera';
+import type { DateTimeInputProps } from './dateTimeInput';
+import type { DocumentService } from './documents';
 import type { FileService } from './files';
 import type { HostedPageService } from './hostedPages';
 import type { LocationService } from './location';
@@ -19,6 +20,7 @@ export interface Services {
   apiUrl: string;
   documents: DocumentService;
   camera: CameraService;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
   files: FileService;
   hostedPages: HostedPageService;
   location: LocationService;

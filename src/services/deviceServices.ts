@@ -2,8 +2,9 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { openSettings } from 'expo-linking';
 
 import type { Services } from './ServicesContext';
-import { deviceDocuments } from './documents';
 import { deviceCamera } from './camera';
+import { DeviceDateTimeInput } from './dateTimeInput';
+import { deviceDocuments } from './documents';
 import { deviceFiles } from './files';
 import { deviceHostedPages } from './hostedPages';
 import { deviceLocation } from './location';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     documents: deviceDocuments,
     camera: deviceCamera,
+    DateTimeInput: DeviceDateTimeInput,
     files: deviceFiles,
     hostedPages: deviceHostedPages,
     location: deviceLocation,

@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import type { PayloadAction, UnknownAction } from '@reduxjs/toolkit';
 
 import { dropsApi } from './api/drops';
 import type { DropDetail, MediaPublic } from './api/generated';
@@ -6,6 +6,10 @@ import { getServerSource } from './api/media';
 import type { StartListening } from './types';
 
 const { getDrop, openDrop } = dropsApi.endpoints;
+
+function isDropResponse(action: UnknownAction): action is PayloadAction<DropDetail> {
+  return getDrop.matchFulfilled(action) || openDrop.matchFulfilled(action);
+}
 
 function listImagePaths({ id, kind }: MediaPublic): string[] {
   if (kind === 'audio') {
@@ -17,9 +21,8 @@ function listImagePaths({ id, kind }: MediaPublic): string[] {
 /** Caches the images of every page of a received card, so that the whole card shows offline. */
 export function listenForOpenedCards(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(getDrop.matchFulfilled, openDrop.matchFulfilled),
-    async effect(action, { extra: dependencies }) {
-      const drop = action.payload as DropDetail;
+    predicate: isDropResponse,
+    async effect({ payload: drop }, { extra: dependencies }) {
       const paths = drop.role === 'recipient' ? drop.media.flatMap(listImagePaths) : [];
       for (const path of paths) {
         await dependencies.services.mediaSources.cacheImage(getServerSource(dependencies, path));
