@@ -10,6 +10,7 @@ import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { AmountScreen } from '@/screens/compose/AmountScreen';
 import { PlaceScreen } from '@/screens/compose/PlaceScreen';
+import { RecipientScreen } from '@/screens/compose/RecipientScreen';
 import { ReviewScreen } from '@/screens/compose/ReviewScreen';
 import { SendConfirmationScreen } from '@/screens/compose/SendConfirmationScreen';
 import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
@@ -41,6 +42,7 @@ export function SignedInNavigator(): ReactNode {
           ) : (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Recipient" component={RecipientScreen} />
               <Stack.Screen name="Place" component={PlaceScreen} />
               <Stack.Screen name="Redeem" component={RedeemScreen} />
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />

@@ -7,6 +7,7 @@ const OFFLINE_ENDPOINT_NAMES = [
   'getDrop',
   'listDropPages',
   'listFavorites',
+  'listRecentRecipients',
   'getMapCoverage',
 ];
 
