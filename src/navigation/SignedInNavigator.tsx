@@ -9,6 +9,7 @@ import { RedeemScreen } from '@/screens/activity/RedeemScreen';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { AmountScreen } from '@/screens/compose/AmountScreen';
+import { ComposerScreen } from '@/screens/compose/ComposerScreen';
 import { PlaceScreen } from '@/screens/compose/PlaceScreen';
 import { RecipientScreen } from '@/screens/compose/RecipientScreen';
 import { ReviewScreen } from '@/screens/compose/ReviewScreen';
@@ -48,6 +49,7 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
               <Stack.Screen name="GiftMap" component={GiftMapScreen} />
               <Stack.Screen name="Amount" component={AmountScreen} />
+              <Stack.Screen name="Composer" component={ComposerScreen} />
               <Stack.Screen name="Review" component={ReviewScreen} />
               <Stack.Screen
                 name="SendConfirmation"

@@ -1,3 +1,6 @@
+/** The limit of a text block or a reply, in code points. */
+export const MAX_TEXT_LENGTH = 1000;
+
 /** Counts as the server does, so an emoji outside the Basic Multilingual Plane counts once. */
 export function countCodePoints(text: string): number {
   return [...text].length;

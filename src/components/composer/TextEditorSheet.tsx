@@ -1,0 +1,142 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TEXT_STYLE_VARIANTS } from '@/components/card/cardContent';
+import { EditorSheet, useUnsavedWork } from '@/components/sheets/EditorSheet';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { SheetControlProps } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useServices } from '@/services/ServicesContext';
+import type { DraftBlock } from '@/store/slices/drafts';
+import { lightColors, lightTheme, radii, spacing, textVariants, useTheme } from '@/theme';
+import { countCodePoints, MAX_TEXT_LENGTH } from '@/utils/text';
+
+const SAVE_DELAY_MS = 500;
+const FORMATTED_LIMIT = MAX_TEXT_LENGTH.toLocaleString('en-US');
+
+const STYLE_OPTIONS = [
+  { value: 'headline', label: 'Headline' },
+  { value: 'body', label: 'Body' },
+  { value: 'handwriting', label: 'Handwriting' },
+] as const;
+
+interface Props extends SheetControlProps {
+  block: DraftBlock;
+  paperFill: string;
+  /** Called at each pause in typing and on closing, unless the text is blank or over the limit. */
+  onSave: (block: DraftBlock) => void;
+  /** Called on closing if the text is blank. */
+  onClear: () => void;
+}
+
+export function TextEditorSheet(props: Props): ReactNode {
+  return (
+    <EditorSheet
+      {...props}
+      title="Your words"
+      discardTitle="Discard your latest changes?"
+      discardMessage={`This text is over ${FORMATTED_LIMIT} characters, so they haven’t been saved.`}
+    >
+      <TextEditor {...props} />
+    </EditorSheet>
+  );
+}
+
+function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Props): ReactNode {
+  const { SheetTextInput } = useServices();
+  const { scheme } = useTheme();
+  const height = useIsCompactScreen() ? 96 : 176;
+  const [editedBlock, setEditedBlock] = useState(block);
+  const text = editedBlock.text ?? '';
+  const textStyle = editedBlock.textStyle ?? 'body';
+  const length = countCodePoints(text);
+  const isOverLimit = length > MAX_TEXT_LENGTH;
+  useUnsavedWork(isOverLimit);
+
+  const saveText = useEffectEvent(() => {
+    if (text.trim()) {
+      onSave({ ...editedBlock, text: text.trim() });
+    } else if (!isOpen) {
+      onClear();
+    }
+  });
+
+  // A keystroke renders this editor alone. The draft, and so the page, changes after a pause.
+  useEffect(() => {
+    if (editedBlock === block || isOverLimit) {
+      return;
+    }
+    if (!isOpen) {
+      saveText();
+      return;
+    }
+    const timeout = setTimeout(() => saveText(), SAVE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [block, editedBlock, isOpen, isOverLimit]);
+
+  return (
+    <>
+      <SheetTextInput
+        aria-label="Text"
+        autoFocus
+        multiline
+        value={text}
+        onChangeText={(newText) => setEditedBlock({ ...editedBlock, text: newText })}
+        placeholder={block.prompt ?? 'Say something lovely'}
+        placeholderTextColor={lightColors.textSecondary}
+        cursorColor={lightColors.brand}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={textStyle === 'body' ? 2 : 1.4}
+        style={[
+          styles.input,
+          textVariants[TEXT_STYLE_VARIANTS[textStyle]],
+          { height, backgroundColor: paperFill },
+        ]}
+      />
+      <SegmentedControl
+        options={STYLE_OPTIONS}
+        value={textStyle}
+        onChange={(newStyle) => setEditedBlock({ ...editedBlock, textStyle: newStyle })}
+      />
+      {isOverLimit && (
+        <ErrorText
+          message={`That’s over ${FORMATTED_LIMIT} characters. Shorten it, or move some to a second text.`}
+        />
+      )}
+      <View style={styles.footer}>
+        <Text
+          aria-label={`${length} of ${MAX_TEXT_LENGTH} characters`}
+          variant="label"
+          color={isOverLimit ? 'danger' : 'textSecondary'}
+          style={styles.half}
+        >
+          {length.toLocaleString('en-US')} / {FORMATTED_LIMIT}
+        </Text>
+        <Button
+          label="Done"
+          size="small"
+          disabled={isOverLimit}
+          onPress={onClose}
+          style={styles.half}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...lightTheme.outline,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    color: lightColors.text,
+    textAlign: 'center',
+    textAlignVertical: 'top',
+  },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+});
