@@ -47,6 +47,7 @@ export function createFakeServices() {
     microphone: createFakePermission(),
     openSystemSettings: jest.fn(),
     secureStorage: createFakeSecureStorage(),
+    shareText: jest.fn(),
     SheetTextInput: TextInput,
   } satisfies Services;
 }

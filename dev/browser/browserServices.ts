@@ -32,6 +32,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     microphone: createBrowserPermission('microphone'),
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),
     secureStorage: browserSecureStorage,
+    shareText: (text) => alert(`On a phone, this opens the share sheet with:\n${text}`),
     SheetTextInput: TextInput,
   };
 }

@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useReplyQueue } from '@/hooks/useReplyQueue';
 import { ChangePlaceScreen } from '@/screens/activity/ChangePlaceScreen';
+import { DropDetailScreen } from '@/screens/activity/DropDetailScreen';
 import { GiftMapScreen } from '@/screens/activity/GiftMapScreen';
 import { RedeemScreen } from '@/screens/activity/RedeemScreen';
+import { ThreadScreen } from '@/screens/activity/ThreadScreen';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { AmountScreen } from '@/screens/compose/AmountScreen';
@@ -28,6 +31,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactNode {
   useBackgroundSync();
+  useReplyQueue();
   useLiveUpdates();
   const profileQuery = useGetProfileQuery();
   if (!profileQuery.data) {
@@ -45,6 +49,8 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Recipient" component={RecipientScreen} />
               <Stack.Screen name="Place" component={PlaceScreen} />
+              <Stack.Screen name="DropDetail" component={DropDetailScreen} />
+              <Stack.Screen name="Thread" component={ThreadScreen} />
               <Stack.Screen name="Redeem" component={RedeemScreen} />
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
               <Stack.Screen name="GiftMap" component={GiftMapScreen} />

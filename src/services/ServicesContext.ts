@@ -30,6 +30,7 @@ export interface Services {
   microphone: PermissionService;
   openSystemSettings: () => void;
   secureStorage: SecureStorage;
+  shareText: (text: string) => void;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { openSettings } from 'expo-linking';
+import { Share } from 'react-native';
 
 import type { Services } from './ServicesContext';
 import { deviceCamera } from './camera';
@@ -29,6 +30,7 @@ export function createDeviceServices(apiUrl: string): Services {
     microphone: deviceMicrophone,
     openSystemSettings: () => void openSettings(),
     secureStorage: deviceSecureStorage,
+    shareText: (message) => void Share.share({ message }),
     SheetTextInput: BottomSheetTextInput,
   };
 }

@@ -5,6 +5,7 @@ import { offlineCacheOptions } from './api/offlineCache';
 import { persistSlice } from './persistence';
 import { draftsSlice } from './slices/drafts';
 import { preferencesSlice } from './slices/preferences';
+import { repliesSlice } from './slices/replies';
 import { uploadsPersistOptions, uploadsSlice } from './slices/uploads';
 
 /** Account data is stored under `accountKey`, so one account never loads another's. */
@@ -14,6 +15,7 @@ export function createRootReducer(accountKey: string) {
     api: persistSlice(`${accountKey}:api`, emptyApi.reducer, offlineCacheOptions),
     drafts: persistSlice(`${accountKey}:drafts`, draftsSlice.reducer),
     preferences: persistSlice(`${accountKey}:preferences`, preferencesSlice.reducer),
+    replies: persistSlice(`${accountKey}:replies`, repliesSlice.reducer),
     uploads: persistSlice(`${accountKey}:uploads`, uploadsSlice.reducer, uploadsPersistOptions),
   });
 }

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { DropStatus, DropSummary } from '@/store/api/generated';
+import { formatCentsShort } from '@/utils/money';
 import { formatCount } from '@/utils/text';
 
 const EXPIRY_WARNING_DAYS = 30;
@@ -23,6 +24,12 @@ export function isSealed(drop: DropSummary): boolean {
 
 export function isRedeemable(drop: DropSummary): boolean {
   return drop.status === 'sent' || drop.status === 'opened';
+}
+
+/** "$45 at Da Michele" */
+export function formatGift({ amountCents, place }: DropSummary): string {
+  const preposition = place?.category === 'charity' ? 'to' : 'at';
+  return `${formatCentsShort(amountCents ?? 0)} ${preposition} ${place?.name}`;
 }
 
 export function getStatusBadge(drop: DropSummary): BadgeProps {

@@ -5,6 +5,7 @@ import {
   selectSyncRecords,
   type SyncRecord,
 } from '@/store/slices/drafts';
+import { selectPendingReplies } from '@/store/slices/replies';
 import type { RootState } from '@/store/types';
 import { selectUnfinishedUploads } from '@/store/uploads/selectors';
 
@@ -19,9 +20,10 @@ export function selectHasUnsavedChanges(state: RootState, draft: Draft): boolean
   return pendingJson !== null || savedJson !== serializeDraft(draft);
 }
 
-/** Returns whether a draft's edit or a file exists only on this phone. */
+/** Returns whether a draft's edit, a reply or a file exists only on this phone. */
 export function selectHasUnsyncedWork(state: RootState): boolean {
   return (
+    selectPendingReplies(state).length > 0 ||
     selectUnfinishedUploads(state).length > 0 ||
     selectEditedDrafts(state).some((draft) => selectHasUnsavedChanges(state, draft))
   );
