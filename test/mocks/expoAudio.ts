@@ -1,3 +1,4 @@
+export { useAudioRecorder } from './audioRecorder';
 export { useMockPlayer as useAudioPlayer } from './mediaPlayer';
 
 export const setAudioModeAsync = jest.fn(async () => {});
