@@ -6,6 +6,7 @@ import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useReplyQueue } from '@/hooks/useReplyQueue';
 import { ChangePlaceScreen } from '@/screens/activity/ChangePlaceScreen';
 import { DropDetailScreen } from '@/screens/activity/DropDetailScreen';
+import { DropViewerScreen } from '@/screens/activity/DropViewerScreen';
 import { GiftMapScreen } from '@/screens/activity/GiftMapScreen';
 import { RedeemScreen } from '@/screens/activity/RedeemScreen';
 import { ThreadScreen } from '@/screens/activity/ThreadScreen';
@@ -51,6 +52,12 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="Place" component={PlaceScreen} />
               <Stack.Screen name="DropDetail" component={DropDetailScreen} />
               <Stack.Screen name="Thread" component={ThreadScreen} />
+              <Stack.Screen
+                name="DropViewer"
+                component={DropViewerScreen}
+                // Horizontal swipes turn the pages, so only one from the edge leaves the screen.
+                options={{ fullScreenGestureEnabled: false }}
+              />
               <Stack.Screen name="Redeem" component={RedeemScreen} />
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
               <Stack.Screen name="GiftMap" component={GiftMapScreen} />

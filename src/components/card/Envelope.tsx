@@ -18,6 +18,7 @@ const CLOSED_FLAP_PATH = 'M21 1H329A20 20 0 0 1 343 7L175 135L7 7A20 20 0 0 1 21
 const OPEN_FLAP_PATH = 'M7 229L163 110Q175 101 187 110L343 229Z';
 // The open flap starts below the top edge, where the rounded corners meet the pocket.
 const OPEN_FLAP_OVERLAP = 8;
+const CARD_INSET = 12;
 
 export const ENVELOPE_ASPECT_RATIO = VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT;
 
@@ -30,7 +31,7 @@ interface Props extends PropsWithChildren {
   openProgress?: SharedValue<number>;
 }
 
-/** The back of an envelope. `children` is the card inside, which must be shorter than it. */
+/** The back of an envelope. `children` is the card inside, clipped at the bottom edge. */
 export function Envelope({ width, openProgress, children }: Props): ReactNode {
   const scale = width / VIEW_BOX_WIDTH;
   const height = VIEW_BOX_HEIGHT * scale;
@@ -55,7 +56,7 @@ export function Envelope({ width, openProgress, children }: Props): ReactNode {
   });
 
   return (
-    <View aria-hidden style={{ width, height }}>
+    <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
       <Animated.View
         style={[styles.openFlap, { top: OPEN_FLAP_OVERLAP * scale - height }, openFlapStyle]}
       >
@@ -68,9 +69,9 @@ export function Envelope({ width, openProgress, children }: Props): ReactNode {
           <Path d={BACK_PATH} fill={LINING_FILL} />
         </Layer>
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.card, cardStyle]}>
-        {children}
-      </Animated.View>
+      <View style={[styles.cardClip, { top: -height, paddingTop: height + CARD_INSET * scale }]}>
+        <Animated.View style={cardStyle}>{children}</Animated.View>
+      </View>
       <View style={StyleSheet.absoluteFill}>
         <Layer width={width}>
           <Path d={POCKET_PATH} fill={lightColors.tintYellow} />
@@ -121,7 +122,14 @@ function Layer({ width, children }: PropsWithChildren<{ width: number }>): React
 const styles = StyleSheet.create({
   openFlap: { position: 'absolute', transformOrigin: 'bottom' },
   closedFlap: { position: 'absolute', transformOrigin: 'top' },
-  card: { alignItems: 'center', justifyContent: 'center' },
+  cardClip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 2 * OUTLINE_WIDTH,
+    alignItems: 'center',
+    overflow: 'hidden',
+  },
   seal: {
     ...lightTheme.outline,
     position: 'absolute',
