@@ -2,7 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { startCrashReporting } from '@/crash/crashReporting';
 import { createDeviceServices } from '@/services/deviceServices';
+
+startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {

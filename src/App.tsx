@@ -3,13 +3,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { iconFontAssets } from '@/components/ui/Icon';
+import { CrashBoundary } from '@/crash/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
 import type { Services } from '@/services/ServicesContext';
 import { fontAssets } from '@/theme';
 
 import { AppProviders } from './AppProviders';
 
-// Navigation hides the splash screen once the stored state has loaded.
+// LockGate hides the splash screen once the stored state has loaded.
 void SplashScreen.preventAutoHideAsync();
 
 interface Props {
@@ -23,8 +24,10 @@ export function App({ services }: Props): ReactNode {
   }
 
   return (
-    <AppProviders services={services}>
-      <Navigation />
-    </AppProviders>
+    <CrashBoundary>
+      <AppProviders services={services}>
+        <Navigation />
+      </AppProviders>
+    </CrashBoundary>
   );
 }

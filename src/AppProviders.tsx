@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PendingInviteProvider } from '@/navigation/PendingInviteProvider';
 import { type Services, ServicesContext } from '@/services/ServicesContext';
 import { SessionProvider } from '@/session/SessionProvider';
 import { StoreProvider } from '@/store/StoreProvider';
@@ -18,11 +19,13 @@ export function AppProviders({ services, children }: Props): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <SessionProvider>
-              <StoreProvider>
-                <ThemeProvider>{children}</ThemeProvider>
-              </StoreProvider>
-            </SessionProvider>
+            <PendingInviteProvider>
+              <SessionProvider>
+                <StoreProvider>
+                  <ThemeProvider>{children}</ThemeProvider>
+                </StoreProvider>
+              </SessionProvider>
+            </PendingInviteProvider>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -4,6 +4,7 @@ import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
 
 import { FakeDateTimeInput } from './FakeDateTimeInput';
+import { createFakeBiometrics, createFakeDisplay, createFakeLinks } from './fakeAccountServices';
 import { FakeViewfinder, pickFakeFile } from './fakeCapture';
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
 import { createFakeMaps } from './fakeMaps';
@@ -31,6 +32,8 @@ function createFakeSecureStorage() {
 export function createFakeServices() {
   return {
     apiUrl: API_URL,
+    biometrics: createFakeBiometrics(),
+    display: createFakeDisplay(),
     documents: createFakeDocuments(),
     camera: { ...createFakePermission(), Viewfinder: FakeViewfinder },
     DateTimeInput: FakeDateTimeInput,
@@ -49,5 +52,6 @@ export function createFakeServices() {
     secureStorage: createFakeSecureStorage(),
     shareText: jest.fn(),
     SheetTextInput: TextInput,
+    subscribeToLinks: createFakeLinks(),
   } satisfies Services;
 }

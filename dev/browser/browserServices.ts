@@ -4,11 +4,14 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
+import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
 import { BrowserDateTimeInput } from './dateTimeInput';
+import { browserDisplay } from './display';
 import { browserDocuments } from './documents';
 import { loadBrowserFiles } from './files';
 import { browserHostedPages } from './hostedPages';
+import { subscribeToBrowserLinks } from './links';
 import { browserMaps } from './maps';
 import { browserMediaLibrary } from './mediaLibrary';
 import { browserMediaSources } from './mediaSources';
@@ -20,6 +23,8 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
 
   return {
     apiUrl,
+    biometrics: browserBiometrics,
+    display: browserDisplay,
     documents: browserDocuments,
     camera: browserCamera,
     DateTimeInput: BrowserDateTimeInput,
@@ -34,5 +39,6 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     secureStorage: browserSecureStorage,
     shareText: (text) => alert(`On a phone, this opens the share sheet with:\n${text}`),
     SheetTextInput: TextInput,
+    subscribeToLinks: subscribeToBrowserLinks,
   };
 }

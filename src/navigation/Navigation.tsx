@@ -4,10 +4,10 @@ import {
   type InitialState,
   NavigationContainer,
 } from '@react-navigation/native';
-import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { Toasts } from '@/components/ui/Toasts';
+import { LockGate } from '@/lock/LockGate';
 import { useSession } from '@/session/SessionContext';
 import { useTheme } from '@/theme';
 
@@ -26,12 +26,12 @@ export function Navigation({ initialState }: Props): ReactNode {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [scheme, colors]);
 
-  useEffect(() => SplashScreen.hide(), []);
-
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      {session ? <SignedInNavigator /> : <SignedOutNavigator />}
-      <Toasts />
+      <LockGate>
+        {session ? <SignedInNavigator /> : <SignedOutNavigator />}
+        <Toasts />
+      </LockGate>
     </NavigationContainer>
   );
 }

@@ -18,6 +18,13 @@ import { PlaceScreen } from '@/screens/compose/PlaceScreen';
 import { RecipientScreen } from '@/screens/compose/RecipientScreen';
 import { ReviewScreen } from '@/screens/compose/ReviewScreen';
 import { SendConfirmationScreen } from '@/screens/compose/SendConfirmationScreen';
+import { InviteScreen } from '@/screens/invite/InviteScreen';
+import { BlockedPeopleScreen } from '@/screens/settings/BlockedPeopleScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { HelpScreen } from '@/screens/settings/HelpScreen';
+import { NotificationsScreen } from '@/screens/settings/NotificationsScreen';
+import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { VerifyEmailScreen } from '@/screens/settings/VerifyEmailScreen';
 import { AddFundsScreen } from '@/screens/wallet/AddFundsScreen';
 import { BankAccountsScreen } from '@/screens/wallet/BankAccountsScreen';
 import { IdentityCheckScreen } from '@/screens/wallet/IdentityCheckScreen';
@@ -27,6 +34,7 @@ import { ProfileContext } from '@/session/ProfileContext';
 import { useGetProfileQuery } from '@/store/api/profile';
 
 import { wrapComposeScreen } from './DraftBoundary';
+import { useOpenPendingInvite } from './PendingInviteContext';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,6 +43,7 @@ export function SignedInNavigator(): ReactNode {
   useReplyQueue();
   useLiveUpdates();
   const profileQuery = useGetProfileQuery();
+  useOpenPendingInvite(Boolean(profileQuery.data?.displayName));
   if (!profileQuery.data) {
     return <ProfileLoadingScreen query={profileQuery} />;
   }
@@ -74,6 +83,13 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="BankAccounts" component={BankAccountsScreen} />
               <Stack.Screen name="Statements" component={StatementsScreen} />
               <Stack.Screen name="IdentityCheck" component={IdentityCheckScreen} />
+              <Stack.Screen name="Invite" component={InviteScreen} />
+              <Stack.Screen name="Profile" component={ProfileScreen} />
+              <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+              <Stack.Screen name="Notifications" component={NotificationsScreen} />
+              <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+              <Stack.Screen name="Help" component={HelpScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             </>
           )}
         </Stack.Navigator>

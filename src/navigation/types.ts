@@ -48,6 +48,13 @@ export type RootStackParamList = {
   BankAccounts: undefined;
   Statements: undefined;
   IdentityCheck: undefined;
+
+  Profile: undefined;
+  VerifyEmail: { maskedAddress: string } | undefined;
+  Notifications: undefined;
+  BlockedPeople: undefined;
+  Help: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

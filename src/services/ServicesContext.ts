@@ -3,11 +3,14 @@ import type { TextInputProps } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import type { BiometricsService } from './biometrics';
 import type { CameraService } from './camera';
 import type { DateTimeInputProps } from './dateTimeInput';
+import type { DisplayService } from './display';
 import type { DocumentService } from './documents';
 import type { FileService } from './files';
 import type { HostedPageService } from './hostedPages';
+import type { SubscribeToLinks } from './links';
 import type { LocationService } from './location';
 import type { MapService } from './maps';
 import type { MediaLibraryService } from './mediaLibrary';
@@ -18,6 +21,8 @@ import type { SecureStorage } from './secureStorage';
 /** What the app needs from the device. The entry point passes the implementations in. */
 export interface Services {
   apiUrl: string;
+  biometrics: BiometricsService;
+  display: DisplayService;
   documents: DocumentService;
   camera: CameraService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
@@ -33,6 +38,7 @@ export interface Services {
   shareText: (text: string) => void;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  subscribeToLinks: SubscribeToLinks;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,11 +3,14 @@ import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
 
 import type { Services } from './ServicesContext';
+import { deviceBiometrics } from './biometrics';
 import { deviceCamera } from './camera';
 import { DeviceDateTimeInput } from './dateTimeInput';
+import { deviceDisplay } from './display';
 import { deviceDocuments } from './documents';
 import { deviceFiles } from './files';
 import { deviceHostedPages } from './hostedPages';
+import { subscribeToDeviceLinks } from './links';
 import { deviceLocation } from './location';
 import { deviceMaps } from './maps';
 import { deviceMediaLibrary } from './mediaLibrary';
@@ -18,6 +21,8 @@ import { deviceSecureStorage } from './secureStorage';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    biometrics: deviceBiometrics,
+    display: deviceDisplay,
     documents: deviceDocuments,
     camera: deviceCamera,
     DateTimeInput: DeviceDateTimeInput,
@@ -32,5 +37,6 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStorage: deviceSecureStorage,
     shareText: (message) => void Share.share({ message }),
     SheetTextInput: BottomSheetTextInput,
+    subscribeToLinks: subscribeToDeviceLinks,
   };
 }

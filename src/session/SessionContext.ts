@@ -7,7 +7,7 @@ import type { Session } from './sessionStorage';
 export interface SessionState {
   session: Session | null;
   startSession: (session: Session) => Promise<void>;
-  /** Only forgets the token. To sign out, dispatch `signOut`, which also clears the data. */
+  /** Only forgets the token and the PIN. To sign out, dispatch `signOut`. */
   endSession: () => Promise<void>;
 }
 

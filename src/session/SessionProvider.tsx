@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 
+import { deleteLockRecord } from '@/lock/lockStorage';
 import { useServices } from '@/services/ServicesContext';
 
 import { SessionContext, type SessionState } from './SessionContext';
@@ -21,11 +22,15 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     () => ({
       session,
       async startSession(newSession) {
+        // An interrupted sign-out can leave the previous account's PIN behind.
+        await deleteLockRecord(secureStorage);
         await saveSession(secureStorage, newSession);
         setSession(newSession);
       },
       async endSession() {
+        // In this order, an interruption never leaves a session without its PIN.
         await deleteSession(secureStorage);
+        await deleteLockRecord(secureStorage);
         setSession(null);
       },
     }),

@@ -4,6 +4,7 @@ import { emptyApi } from './api/base';
 import { offlineCacheOptions } from './api/offlineCache';
 import { persistSlice } from './persistence';
 import { draftsSlice } from './slices/drafts';
+import { lockSlice } from './slices/lock';
 import { preferencesSlice } from './slices/preferences';
 import { repliesSlice } from './slices/replies';
 import { uploadsPersistOptions, uploadsSlice } from './slices/uploads';
@@ -14,6 +15,7 @@ export function createRootReducer(accountKey: string) {
   return combineReducers({
     api: persistSlice(`${accountKey}:api`, emptyApi.reducer, offlineCacheOptions),
     drafts: persistSlice(`${accountKey}:drafts`, draftsSlice.reducer),
+    lock: lockSlice.reducer,
     preferences: persistSlice(`${accountKey}:preferences`, preferencesSlice.reducer),
     replies: persistSlice(`${accountKey}:replies`, repliesSlice.reducer),
     uploads: persistSlice(`${accountKey}:uploads`, uploadsSlice.reducer, uploadsPersistOptions),

@@ -1,5 +1,7 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { SignOutButton } from '@/components/settings/SignOutButton';
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
 import { QueryFallback, type QueryStatus } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -10,8 +12,10 @@ interface Props {
 
 export function ProfileLoadingScreen({ query }: Props): ReactNode {
   return (
-    <Screen>
-      <QueryFallback query={query} skeleton={<RowsSkeleton heroHeight={260} />} />
-    </Screen>
+    <BottomSheetModalProvider>
+      <Screen footer={query.error ? <SignOutButton variant="link" size="small" /> : null}>
+        <QueryFallback query={query} skeleton={<RowsSkeleton heroHeight={260} />} />
+      </Screen>
+    </BottomSheetModalProvider>
   );
 }

@@ -1,37 +1,56 @@
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
-import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { LockSection } from '@/components/settings/LockSection';
+import { MoneySection } from '@/components/settings/MoneySection';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SettingsRow } from '@/components/settings/SettingsRow';
+import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { IntroCard } from '@/components/ui/IntroCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
-import { useSheet } from '@/hooks/useSheet';
-import { useProfile } from '@/session/ProfileContext';
-import { signOut } from '@/session/actions';
-import { useAppDispatch } from '@/store/hooks';
-import { formatPhone } from '@/utils/phone';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { TabScreenProps } from '@/navigation/types';
 
-export function SettingsScreen(): ReactNode {
-  const dispatch = useAppDispatch();
-  const profile = useProfile();
-  const signOutSheet = useSheet();
-
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   return (
     <Screen header={<Header variant="root" overline="Your account" title="Settings" />}>
-      <IntroCard
-        icon="person-outline"
-        tint="tintIndigo"
-        title={profile.displayName}
-        message={formatPhone(profile.phone)}
-      />
-      <Button label="Sign out" variant="outline" onPress={signOutSheet.open} />
-      <ConfirmationSheet
-        {...signOutSheet.props}
-        title="Sign out?"
-        message="Your Drops and your wallet stay in your account."
-        confirmLabel="Sign out of this phone"
-        onConfirm={() => dispatch(signOut({ isForced: false }))}
-      />
+      <ProfileCard />
+      <LockSection title="App lock" requiresCurrentPin />
+      <MoneySection />
+      <Section title="People and messages">
+        <ListCard>
+          <SettingsRow
+            icon="notifications-outline"
+            tint="tintViolet"
+            title="Notifications"
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <SettingsRow
+            icon="ban-outline"
+            tint="tintOrange"
+            title="Blocked people"
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
+        </ListCard>
+      </Section>
+      <AppearanceSection />
+      <AboutSection />
+      <Section title="Account">
+        <SignOutButton />
+        <Button
+          label="Delete account"
+          variant="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Section>
+      <Text variant="caption" align="center">
+        Pinpost {Constants.expoConfig?.version}
+      </Text>
     </Screen>
   );
 }

@@ -1,0 +1,65 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import { toast } from 'sonner-native';
+
+import { HelpQuestion } from '@/components/settings/HelpQuestion';
+import { HELP_TOPICS } from '@/components/settings/helpTopics';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { IntroCard } from '@/components/ui/IntroCard';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useGetAppConfigQuery } from '@/store/api/config';
+
+async function composeEmail(address: string): Promise<void> {
+  try {
+    await openURL(`mailto:${address}`);
+  } catch {
+    // The phone has no mail app.
+    await setStringAsync(address);
+    toast('Address copied', { description: `Write to us at ${address}.` });
+  }
+}
+
+export function HelpScreen(): ReactNode {
+  const { supportEmail, helpUrl } = useGetAppConfigQuery().data ?? {};
+
+  return (
+    <Screen header={<Header overline="Settings" title="Help" />}>
+      <IntroCard
+        icon="help-buoy-outline"
+        tint="tintBlue"
+        title="How can we help?"
+        message="Quick answers about Drops, money and your account."
+      >
+        {supportEmail && (
+          <Button
+            label="Email support"
+            icon="mail-outline"
+            onPress={() => composeEmail(supportEmail)}
+          />
+        )}
+      </IntroCard>
+      {HELP_TOPICS.map(({ title, entries }) => (
+        <Section key={title} title={title}>
+          <ListCard>
+            {entries.map((entry) => (
+              <HelpQuestion key={entry.question} {...entry} />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
+      {helpUrl && (
+        <Button
+          label="More answers online"
+          variant="outline"
+          icon="open-outline"
+          onPress={() => openBrowserAsync(helpUrl)}
+        />
+      )}
+    </Screen>
+  );
+}
