@@ -52,10 +52,11 @@ export function createPagesFromTemplate(
   }));
 }
 
-function listTexts(template: Template, personalization: Personalization): Block['text'][] {
-  return buildPages(template, personalization).flatMap(({ blocks }) =>
-    blocks.map(({ text }) => text),
-  );
+/** Returns the texts of the template page that `page` was created from, if any. */
+function listTemplateTexts(page: DraftPage, personalization: Personalization): Block['text'][] {
+  const templatePages = TEMPLATES.flatMap((template) => buildPages(template, personalization));
+  const templatePage = templatePages.find(({ artworkId }) => artworkId === page.artworkId);
+  return templatePage?.blocks.map(({ text }) => text) ?? [];
 }
 
 /** Returns the draft's pages with each unedited template text rewritten for `personalization`. */
@@ -63,18 +64,13 @@ export function repersonalizePages(
   draft: DraftContent,
   personalization: Personalization,
 ): DraftPage[] {
-  const template = TEMPLATES.find(({ id }) => id === draft.templateId);
-  if (!template) {
-    return draft.pages;
-  }
-  const oldTexts = listTexts(template, draft);
-  const newTexts = listTexts(template, personalization);
-
-  return draft.pages.map((page) => ({
-    ...page,
-    blocks: page.blocks.map((block) => {
+  return draft.pages.map((page) => {
+    const oldTexts = listTemplateTexts(page, draft);
+    const newTexts = listTemplateTexts(page, personalization);
+    const blocks = page.blocks.map((block) => {
       const text = newTexts[oldTexts.indexOf(block.text)];
       return text ? { ...block, text } : block;
-    }),
-  }));
+    });
+    return { ...page, blocks };
+  });
 }

@@ -15,11 +15,17 @@ interface Props {
   dropId: string;
   /** The screen's title until the Drop has loaded. */
   title: string;
+  skeleton?: ReactNode;
   children: (drop: DropDetail, refetch: () => unknown) => ReactNode;
 }
 
 /** Renders the loading and error states of a screen about one Drop. */
-export function DropLoader({ dropId, title, children }: Props): ReactNode {
+export function DropLoader({
+  dropId,
+  title,
+  skeleton = <RowsSkeleton heroHeight={170} />,
+  children,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const dropQuery = useGetDropQuery({ dropId });
   const isMissing = getErrorCode(dropQuery.error) === 'not_found';
@@ -37,7 +43,7 @@ export function DropLoader({ dropId, title, children }: Props): ReactNode {
           action={<Button label="Go back" onPress={() => navigation.goBack()} />}
         />
       ) : (
-        <QueryFallback query={dropQuery} skeleton={<RowsSkeleton heroHeight={170} />} />
+        <QueryFallback query={dropQuery} skeleton={skeleton} />
       )}
     </Screen>
   );

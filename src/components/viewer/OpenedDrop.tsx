@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import Animated, { css } from 'react-native-reanimated';
 
 import { CardPager } from '@/components/card/CardPager';
+import { formatGift } from '@/components/drops/dropStatus';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { DropDetail } from '@/store/api/generated';
-import { formatCentsShort } from '@/utils/money';
 import { getCounterpartName } from '@/utils/recipients';
 
 import { ViewerFooter } from './ViewerFooter';
-import { useOfflineImages } from './useOfflineImages';
 
 interface Props {
   drop: DropDetail;
@@ -21,7 +20,6 @@ interface Props {
 
 export function OpenedDrop({ drop, hasEntrance }: Props): ReactNode {
   const navigation = useNavigation();
-  useOfflineImages(drop.media);
 
   return (
     <Screen
@@ -30,7 +28,7 @@ export function OpenedDrop({ drop, hasEntrance }: Props): ReactNode {
         <Header
           variant="close"
           overline={`${drop.role === 'sender' ? 'For' : 'From'} ${getCounterpartName(drop)}`}
-          title={`${formatCentsShort(drop.amountCents ?? 0)} at ${drop.place?.name}`}
+          title={formatGift(drop)}
           trailing={
             <IconButton
               icon="ellipsis-horizontal"

@@ -7,6 +7,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 
 import type { Block, CardPage, MediaPublic, PlacePublic } from '@/store/api/generated';
+import { repersonalizePages } from '@/templates/createPagesFromTemplate';
 import type { Recipient } from '@/utils/recipients';
 
 export interface DraftBlock extends Block {
@@ -101,6 +102,11 @@ export const draftsSlice = createSlice({
         payload: { id, changes: { ...changes, isEdited: true, updatedAt: Date.now() } },
       }),
       reducer(state, action: PayloadAction<{ id: string; changes: Partial<Draft> }>) {
+        const { id, changes } = action.payload;
+        const draft = state.entities[id];
+        if (draft && (changes.recipient || changes.place)) {
+          draft.pages = repersonalizePages(draft, { ...draft, ...changes });
+        }
         draftsAdapter.updateOne(state, action.payload);
       },
     },

@@ -91,7 +91,7 @@ function Cabin(transform: Transform): ReactNode {
       <Line d="M-54-14H54M-54-28H54M-54-42H54M-54-56H54M-36-70H36" width={0.8} />
       <Tube d="M-63-51L0-104L63-51" color="white" width={11} />
       <Shape d="M-40 0V-32a14 14 0 0 1 28 0V0Z" fill="night" />
-      <Tube d="M-26-36a6 6 0 1 0 0.01 0" color="leaf" width={3} />
+      <Tube d="M-32-30c0-8 12-8 12 0s-12 8-12 0" color="leaf" width={3} />
       <Box x={6} y={-46} width={34} height={28} r={2} fill="gold" />
       <Oval y={-70} r={9} fill="gold" />
       <Line d="M23-46v28M6-32h34" />
