@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 
 import { useOpenDirections } from '@/components/places/useOpenDirections';
 import { Button } from '@/components/ui/Button';
 import { IntroCard } from '@/components/ui/IntroCard';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { useServices } from '@/services/ServicesContext';
+import { composeEmail } from '@/services/mail';
 import { useGetAppConfigQuery } from '@/store/api/config';
 
 import { describeCheckInFailure } from './describeCheckInFailure';
@@ -45,13 +44,6 @@ export function CheckInFailureSheet({
     navigation.navigate('ChangePlace', { dropId: gift.id });
   }
 
-  function emailSupport(): void {
-    const subject = encodeURIComponent(`Please release Drop ${gift.id}`);
-    openURL(`mailto:${supportEmail}?subject=${subject}`).catch(() =>
-      toast(`Write to ${supportEmail}`),
-    );
-  }
-
   return (
     <Sheet title="Not checked in yet" {...sheetProps}>
       <IntroCard icon={icon} tint="tintYellow" title={title} message={subtitle} />
@@ -59,7 +51,11 @@ export function CheckInFailureSheet({
         <>
           <Button label="Open Settings" onPress={openSettings} />
           {supportEmail && (
-            <Button label="Contact support" variant="outline" onPress={emailSupport} />
+            <Button
+              label="Contact support"
+              variant="outline"
+              onPress={() => composeEmail(supportEmail, `Please release Drop ${gift.id}`)}
+            />
           )}
         </>
       ) : (

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/types';
 import type { DropDetail } from '@/store/api/generated';
 import { useListReplyPagesInfiniteQuery, useMarkRepliesReadMutation } from '@/store/api/replies';
 import { useAppSelector } from '@/store/hooks';
+import { selectIsLocked } from '@/store/slices/lock';
 import { selectPendingReplies } from '@/store/slices/replies';
 import { getCounterpartName } from '@/utils/recipients';
 
@@ -35,6 +36,7 @@ function Thread({ drop }: { drop: DropDetail }): ReactNode {
   const isSender = drop.role === 'sender';
   const name = getCounterpartName(drop);
   const isFocused = useIsFocused();
+  const isLocked = useAppSelector(selectIsLocked);
   const safetySheet = useSheet();
   const [reportedReplyId, setReportedReplyId] = useState<string>();
   const repliesQuery = useListReplyPagesInfiniteQuery({ dropId });
@@ -51,7 +53,7 @@ function Thread({ drop }: { drop: DropDetail }): ReactNode {
     ];
   }, [dropId, pages, pendingReplies]);
 
-  const isReading = isFocused && repliesQuery.isSuccess;
+  const isReading = isFocused && !isLocked && repliesQuery.isSuccess;
   useEffect(() => {
     if (isReading && unreadReplyCount > 0) {
       void markRepliesRead({ dropId });

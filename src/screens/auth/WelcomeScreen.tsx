@@ -14,6 +14,7 @@ import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useSheet } from '@/hooks/useSheet';
+import { usePendingInvite } from '@/navigation/PendingInviteContext';
 import type { ScreenProps } from '@/navigation/types';
 import { useSendSignInCodeMutation } from '@/store/api/auth';
 import { isRetryableError } from '@/store/api/errors';
@@ -23,6 +24,7 @@ import { getDeviceRegion, parsePhone } from '@/utils/phone';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const isCompact = useIsCompactScreen();
+  const isInvited = usePendingInvite().dropId !== null;
   const countrySheet = useSheet();
   const [region, setRegion] = useState(getDeviceRegion);
   const [phoneText, setPhoneText] = useState('');
@@ -84,10 +86,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <WelcomeCollage />
       <View style={styles.introduction}>
         <Text role="heading" variant={isCompact ? 'title' : 'display'}>
-          Gifts that take them somewhere.
+          {isInvited ? 'A Drop is waiting for you.' : 'Gifts that take them somewhere.'}
         </Text>
         <Text color="textSecondary">
-          Dinner, a day out or a donation, wrapped in a card only you could make.
+          {isInvited
+            ? 'Someone made you a card with a gift inside. Sign in to open it.'
+            : 'Dinner, a day out or a donation, wrapped in a card only you could make.'}
         </Text>
       </View>
       <CountrySheet {...countrySheet.props} onSelect={setRegion} />

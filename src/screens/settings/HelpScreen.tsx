@@ -1,8 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 
 import { HelpQuestion } from '@/components/settings/HelpQuestion';
 import { HELP_TOPICS } from '@/components/settings/helpTopics';
@@ -12,17 +9,8 @@ import { IntroCard } from '@/components/ui/IntroCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { composeEmail } from '@/services/mail';
 import { useGetAppConfigQuery } from '@/store/api/config';
-
-async function composeEmail(address: string): Promise<void> {
-  try {
-    await openURL(`mailto:${address}`);
-  } catch {
-    // The phone has no mail app.
-    await setStringAsync(address);
-    toast('Address copied', { description: `Write to us at ${address}.` });
-  }
-}
 
 export function HelpScreen(): ReactNode {
   const { supportEmail, helpUrl } = useGetAppConfigQuery().data ?? {};
@@ -39,7 +27,7 @@ export function HelpScreen(): ReactNode {
           <Button
             label="Email support"
             icon="mail-outline"
-            onPress={() => composeEmail(supportEmail)}
+            onPress={() => composeEmail(supportEmail, 'Help with Pinpost')}
           />
         )}
       </IntroCard>
