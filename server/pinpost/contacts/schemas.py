@@ -58,6 +58,7 @@ class ContactPublic(Schema):
     email: str | None
     birthday: Birthday | None
     import_id: UUID | None = Field(description="Null if the user typed or edited the contact.")
+    birthday_import_id: UUID | None = Field(description="A later import that added the birthday.")
     last_sent_at: datetime | None
 
 

@@ -35,6 +35,7 @@ async def list_contacts(
             email=contact.email,
             birthday=contact.birthday,
             import_id=contact.import_id,
+            birthday_import_id=contact.birthday_import_id,
             last_sent_at=max((sent_times[address] for address in addresses), default=None),
         )
 

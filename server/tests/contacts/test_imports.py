@@ -64,6 +64,14 @@ async def test_duplicate_supplies_a_missing_birthday(sender):
     assert contact["birthday"] == BIRTHDAY
 
 
+async def test_contact_names_the_import_that_added_its_birthday(sender):
+    await create_contact(sender, **MAYA)
+
+    contact = await import_one_contact(sender, MAYA | {"birthday": BIRTHDAY})
+
+    assert IMPORT_URL.endswith(contact["birthdayImportId"])
+
+
 async def test_named_entry_is_preferred_to_its_nameless_duplicate(sender):
     assert (await import_one_contact(sender, MAYA | {"name": None}, MAYA))["name"] == "Maya"
 
