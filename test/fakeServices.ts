@@ -8,6 +8,7 @@ import { createFakeBiometrics, createFakeDisplay, createFakeLinks } from './fake
 import { FakeViewfinder, pickFakeFile } from './fakeCapture';
 import { createFakeFiles, createFakeMediaSources } from './fakeFiles';
 import { createFakeMaps } from './fakeMaps';
+import { createFakeAddressBook, createFakeReminders } from './fakePeopleServices';
 import { createFakeDocuments, createFakeHostedPages } from './fakeWalletServices';
 import { API_URL } from './mockServer';
 
@@ -36,6 +37,7 @@ export function createFakeServices() {
     display: createFakeDisplay(),
     documents: createFakeDocuments(),
     camera: { ...createFakePermission(), Viewfinder: FakeViewfinder },
+    contacts: { ...createFakePermission(), ...createFakeAddressBook() },
     DateTimeInput: FakeDateTimeInput,
     files: createFakeFiles(),
     hostedPages: createFakeHostedPages(),
@@ -49,6 +51,7 @@ export function createFakeServices() {
     mediaSources: createFakeMediaSources(),
     microphone: createFakePermission(),
     openSystemSettings: jest.fn(),
+    reminders: { ...createFakePermission(), ...createFakeReminders() },
     secureStorage: createFakeSecureStorage(),
     shareText: jest.fn(),
     SheetTextInput: TextInput,

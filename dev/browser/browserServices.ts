@@ -6,6 +6,7 @@ import { deviceLocation } from '@/services/location';
 
 import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
+import { browserContacts } from './contacts';
 import { BrowserDateTimeInput } from './dateTimeInput';
 import { browserDisplay } from './display';
 import { browserDocuments } from './documents';
@@ -16,6 +17,7 @@ import { browserMaps } from './maps';
 import { browserMediaLibrary } from './mediaLibrary';
 import { browserMediaSources } from './mediaSources';
 import { createBrowserPermission } from './permissions';
+import { browserReminders } from './reminders';
 import { browserSecureStorage } from './secureStorage';
 
 export async function loadBrowserServices(apiUrl: string): Promise<Services> {
@@ -27,6 +29,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     display: browserDisplay,
     documents: browserDocuments,
     camera: browserCamera,
+    contacts: browserContacts,
     DateTimeInput: BrowserDateTimeInput,
     files: await loadBrowserFiles(),
     hostedPages: browserHostedPages,
@@ -36,6 +39,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     mediaSources: browserMediaSources,
     microphone: createBrowserPermission('microphone'),
     openSystemSettings: () => alert('On a phone, this opens the system Settings.'),
+    reminders: browserReminders,
     secureStorage: browserSecureStorage,
     shareText: (text) => alert(`On a phone, this opens the share sheet with:\n${text}`),
     SheetTextInput: TextInput,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useOpenTappedReminder } from '@/hooks/useOpenTappedReminder';
 import { useReplyQueue } from '@/hooks/useReplyQueue';
 import { ChangePlaceScreen } from '@/screens/activity/ChangePlaceScreen';
 import { DropDetailScreen } from '@/screens/activity/DropDetailScreen';
@@ -18,8 +19,10 @@ import { PlaceScreen } from '@/screens/compose/PlaceScreen';
 import { RecipientScreen } from '@/screens/compose/RecipientScreen';
 import { ReviewScreen } from '@/screens/compose/ReviewScreen';
 import { SendConfirmationScreen } from '@/screens/compose/SendConfirmationScreen';
+import { BirthdaysScreen } from '@/screens/home/BirthdaysScreen';
 import { InviteScreen } from '@/screens/invite/InviteScreen';
 import { BlockedPeopleScreen } from '@/screens/settings/BlockedPeopleScreen';
+import { ContactsScreen } from '@/screens/settings/ContactsScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { HelpScreen } from '@/screens/settings/HelpScreen';
 import { NotificationsScreen } from '@/screens/settings/NotificationsScreen';
@@ -43,7 +46,9 @@ export function SignedInNavigator(): ReactNode {
   useReplyQueue();
   useLiveUpdates();
   const profileQuery = useGetProfileQuery();
-  useOpenPendingInvite(Boolean(profileQuery.data?.displayName));
+  const isProfileComplete = Boolean(profileQuery.data?.displayName);
+  useOpenPendingInvite(isProfileComplete);
+  useOpenTappedReminder(isProfileComplete);
   if (!profileQuery.data) {
     return <ProfileLoadingScreen query={profileQuery} />;
   }
@@ -70,6 +75,7 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="Redeem" component={RedeemScreen} />
               <Stack.Screen name="ChangePlace" component={ChangePlaceScreen} />
               <Stack.Screen name="GiftMap" component={GiftMapScreen} />
+              <Stack.Screen name="Birthdays" component={BirthdaysScreen} />
               <Stack.Screen name="Amount" component={AmountScreen} />
               <Stack.Screen name="Composer" component={ComposerScreen} />
               <Stack.Screen name="Review" component={ReviewScreen} />
@@ -88,6 +94,7 @@ export function SignedInNavigator(): ReactNode {
               <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
               <Stack.Screen name="Notifications" component={NotificationsScreen} />
               <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+              <Stack.Screen name="Contacts" component={ContactsScreen} />
               <Stack.Screen name="Help" component={HelpScreen} />
               <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             </>

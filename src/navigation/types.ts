@@ -53,6 +53,7 @@ export type RootStackParamList = {
   VerifyEmail: { maskedAddress: string } | undefined;
   Notifications: undefined;
   BlockedPeople: undefined;
+  Contacts: undefined;
   Help: undefined;
   DeleteAccount: undefined;
 };

@@ -5,6 +5,7 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { BiometricsService } from './biometrics';
 import type { CameraService } from './camera';
+import type { ContactsService } from './contacts';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DisplayService } from './display';
 import type { DocumentService } from './documents';
@@ -16,6 +17,7 @@ import type { MapService } from './maps';
 import type { MediaLibraryService } from './mediaLibrary';
 import type { MediaSourceService } from './mediaSources';
 import type { PermissionService } from './permissions';
+import type { ReminderService } from './reminders';
 import type { SecureStorage } from './secureStorage';
 
 /** What the app needs from the device. The entry point passes the implementations in. */
@@ -25,6 +27,7 @@ export interface Services {
   display: DisplayService;
   documents: DocumentService;
   camera: CameraService;
+  contacts: ContactsService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   files: FileService;
   hostedPages: HostedPageService;
@@ -34,6 +37,7 @@ export interface Services {
   mediaSources: MediaSourceService;
   microphone: PermissionService;
   openSystemSettings: () => void;
+  reminders: ReminderService;
   secureStorage: SecureStorage;
   shareText: (text: string) => void;
   /** The text input that moves a bottom sheet above the keyboard. */

@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 import type { Services } from './ServicesContext';
 import { deviceBiometrics } from './biometrics';
 import { deviceCamera } from './camera';
+import { deviceContacts } from './contacts';
 import { DeviceDateTimeInput } from './dateTimeInput';
 import { deviceDisplay } from './display';
 import { deviceDocuments } from './documents';
@@ -16,6 +17,7 @@ import { deviceMaps } from './maps';
 import { deviceMediaLibrary } from './mediaLibrary';
 import { deviceMediaSources } from './mediaSources';
 import { deviceMicrophone } from './microphone';
+import { deviceReminders } from './reminders';
 import { deviceSecureStorage } from './secureStorage';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -25,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     display: deviceDisplay,
     documents: deviceDocuments,
     camera: deviceCamera,
+    contacts: deviceContacts,
     DateTimeInput: DeviceDateTimeInput,
     files: deviceFiles,
     hostedPages: deviceHostedPages,
@@ -34,6 +37,7 @@ export function createDeviceServices(apiUrl: string): Services {
     mediaSources: deviceMediaSources,
     microphone: deviceMicrophone,
     openSystemSettings: () => void openSettings(),
+    reminders: deviceReminders,
     secureStorage: deviceSecureStorage,
     shareText: (message) => void Share.share({ message }),
     SheetTextInput: BottomSheetTextInput,

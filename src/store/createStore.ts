@@ -4,6 +4,7 @@ import { type Persistor, persistStore } from 'redux-persist';
 import { listenForSignOut } from '@/session/signOutListener';
 
 import { emptyApi } from './api/base';
+import { listenForBirthdays } from './birthdayReminders';
 import type { StoreDependencies } from './dependencies';
 import { listenForDraftSync } from './drafts/syncListener';
 import { deleteUnusedData } from './drafts/thunks';
@@ -42,6 +43,7 @@ export function createStore(
   deleteStatementsOnSignOut(listeners.startListening);
   listenForSignOut(listeners.startListening, persistor, endSession);
   if (dependencies.session) {
+    listenForBirthdays(listeners.startListening);
     listenForDraftSync(listeners.startListening);
     listenForOpenedCards(listeners.startListening);
   }

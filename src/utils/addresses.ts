@@ -37,6 +37,10 @@ export function listAddresses({ phone, email }: Pick<Recipient, 'phone' | 'email
   return [phone, email].filter((address) => address !== null);
 }
 
+export function isOwnAddress(address: string, profile: Profile): boolean {
+  return address === profile.phone || address === profile.email;
+}
+
 export function getUserRegion(profile: Profile): CountryCode {
   return getPhoneRegion(profile.phone) ?? getDeviceRegion();
 }

@@ -7,7 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { formatTime } from './dates';
 import { formatTimeZone, getLocalDateTime, type LocalDateTime, resolveTimeZone } from './timeZones';
 
-const DEFAULT_TIME = '09:00';
+export const DEFAULT_DELIVERY_TIME = '09:00';
 const MAX_DELAY_DAYS = 366;
 
 /** A draft and a Drop both have these fields. */
@@ -33,7 +33,7 @@ export function getDeliveryDateRange(timeZone: string): { minDate: string; maxDa
 export function getInitialDeliveryTime(deliverAt: string | null, timeZone: string): LocalDateTime {
   return deliverAt && Date.parse(deliverAt) > Date.now()
     ? getLocalDateTime(Date.parse(deliverAt), timeZone)
-    : { date: getDateFromToday(1, timeZone), time: DEFAULT_TIME };
+    : { date: getDateFromToday(1, timeZone), time: DEFAULT_DELIVERY_TIME };
 }
 
 /** Returns why a Drop cannot be delivered at `timestamp`, or null if it can. */

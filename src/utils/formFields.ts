@@ -3,6 +3,7 @@ import { email, overwrite, pipe, refine, string, toLowerCase, trim } from 'zod/m
 import { countCodePoints, removeInvisibleCharacters } from './text';
 
 export const MAX_NAME_LENGTH = 60;
+export const INVALID_EMAIL_MESSAGE = 'That email address doesn’t look right.';
 
 export const nameField = string().check(
   trim(),
@@ -15,5 +16,5 @@ export const nameField = string().check(
 
 export const emailField = pipe(
   string().check(overwrite(removeInvisibleCharacters), trim(), toLowerCase()),
-  email('That email address doesn’t look right.'),
+  email(INVALID_EMAIL_MESSAGE),
 );

@@ -5,7 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Stamp } from '@/components/ui/Stamp';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
-import { formatAddress, isEmailAddress } from '@/utils/addresses';
+import { formatAddress } from '@/utils/addresses';
+
+import { getChannel } from './channels';
 
 interface Props extends PropsWithChildren {
   address: string;
@@ -13,16 +15,16 @@ interface Props extends PropsWithChildren {
 
 /** An envelope that shows how a typed address was read. */
 export function TypedRecipientCard({ address, children }: Props): ReactNode {
-  const isEmail = isEmailAddress(address);
+  const { label, icon, tint } = getChannel(address);
 
   return (
     <Card tint="tintBlue" style={styles.card}>
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.text}>
-          <Text variant="overline">{isEmail ? 'By email to' : 'By text to'}</Text>
+          <Text variant="overline">{label} to</Text>
           <Text variant="heading">{formatAddress(address)}</Text>
         </View>
-        <Stamp icon={isEmail ? 'mail-outline' : 'chatbubble-outline'} width={40} />
+        <Stamp icon={icon} tint={tint} width={40} />
       </View>
       {children}
     </Card>

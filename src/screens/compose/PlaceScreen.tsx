@@ -8,6 +8,7 @@ import { useCompleteStep } from '@/navigation/composeFlow';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/drafts';
+import { moveDeliveryToZone } from '@/utils/deliveryZone';
 import { getFirstName } from '@/utils/names';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactNode {
@@ -23,7 +24,7 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactNode {
       currentPlace={currentPlace}
       initialSelection={currentPlace}
       getGuide={(place) => getSenderGuide(place, recipientName)}
-      onChoose={(place) => completeStep({ place })}
+      onChoose={(place) => completeStep({ place, ...moveDeliveryToZone(draft, place.timeZone) })}
     />
   );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useUpcomingBirthdays } from '@/components/birthdays/useUpcomingBirthdays';
+import { BirthdaysLink } from '@/components/home/BirthdaysLink';
+import { BirthdaysSection } from '@/components/home/BirthdaysSection';
 import { DraftsSection } from '@/components/home/DraftsSection';
+import { SendAgainSection } from '@/components/home/SendAgainSection';
+import { UnopenedDropNotice } from '@/components/home/UnopenedDropNotice';
 import { NearbyGiftNotice } from '@/components/redeem/NearbyGiftNotice';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -10,13 +15,18 @@ import { Screen } from '@/components/ui/Screen';
 import { useStartDraft } from '@/navigation/composeFlow';
 import { useProfile } from '@/session/ProfileContext';
 import { createStyles, radii } from '@/theme';
+import { isSoon } from '@/utils/birthdays';
 import { getFirstName } from '@/utils/names';
 import { joinDetails } from '@/utils/text';
+
+const MAX_BIRTHDAY_COUNT = 3;
 
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const { displayName } = useProfile();
   const startDraft = useStartDraft();
+  const { birthdays = [] } = useUpcomingBirthdays();
+  const nextBirthdays = birthdays.slice(0, MAX_BIRTHDAY_COUNT).filter(({ date }) => isSoon(date));
 
   return (
     <Screen
@@ -37,8 +47,12 @@ export function HomeScreen(): ReactNode {
       >
         <Button label="New Drop" icon="add" onPress={() => startDraft()} />
       </IntroCard>
+      <UnopenedDropNotice />
       <NearbyGiftNotice />
+      <SendAgainSection />
+      {nextBirthdays.length > 0 && <BirthdaysSection birthdays={nextBirthdays} />}
       <DraftsSection />
+      {nextBirthdays.length === 0 && <BirthdaysLink next={birthdays[0]} />}
     </Screen>
   );
 }

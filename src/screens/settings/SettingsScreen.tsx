@@ -25,6 +25,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       <Section title="People and messages">
         <ListCard>
           <SettingsRow
+            icon="people-outline"
+            tint="tintGreen"
+            title="Contacts"
+            onPress={() => navigation.navigate('Contacts')}
+          />
+          <SettingsRow
             icon="notifications-outline"
             tint="tintViolet"
             title="Notifications"

@@ -8,6 +8,7 @@ const OFFLINE_ENDPOINT_NAMES = [
   'listDropPages',
   'listFavorites',
   'listRecentRecipients',
+  'listAllBirthdays',
   'getMapCoverage',
 ];
 

@@ -1,0 +1,55 @@
+import { NEVER, nullable, pipe, refine, string, transform, type ZodMiniType } from 'zod/mini';
+
+import type { Profile } from '@/store/api/generated';
+import { getUserRegion, isEmailAddress, isOwnAddress, parseAddress } from '@/utils/addresses';
+import { parseBirthday } from '@/utils/birthdayInput';
+import { getMessageForCode } from '@/utils/errorMessages';
+import { INVALID_EMAIL_MESSAGE } from '@/utils/formFields';
+import { removeInvisibleCharacters } from '@/utils/text';
+
+export const OWN_ADDRESS_MESSAGE = getMessageForCode('self_recipient');
+
+/** Parses blank text as null, and any other text with `field`. */
+export function allowBlank<Output>(
+  field: ZodMiniType<Output, string>,
+): ZodMiniType<Output | null, string> {
+  const blankAsNull = pipe(
+    string(),
+    transform((text) => (removeInvisibleCharacters(text).trim() === '' ? null : text)),
+  );
+  return pipe(blankAsNull, nullable(field));
+}
+
+function describeInvalidAddress(text: string): string {
+  if (isEmailAddress(text)) {
+    return INVALID_EMAIL_MESSAGE;
+  }
+  return /\d/.test(text)
+    ? `${getMessageForCode('invalid_phone')} For another country, start with + and its code.`
+    : 'Enter their phone number or email.';
+}
+
+/** Parses the phone number or e-mail address of someone other than the user. */
+export function createAddressField(profile: Profile): ZodMiniType<string, string> {
+  return pipe(
+    string(),
+    transform((input, { issues }) => {
+      const address = parseAddress(input, getUserRegion(profile));
+      if (!address) {
+        issues.push({ code: 'custom', input, message: describeInvalidAddress(input) });
+      }
+      return address ?? NEVER;
+    }),
+  ).check(refine((address) => !isOwnAddress(address, profile), OWN_ADDRESS_MESSAGE));
+}
+
+export const birthdayField = pipe(
+  string(),
+  transform((input, { issues }) => {
+    const { birthday, error } = parseBirthday(input);
+    if (error) {
+      issues.push({ code: 'custom', input, message: error });
+    }
+    return birthday ?? NEVER;
+  }),
+);

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { UpcomingBirthday } from '@/components/birthdays/upcomingBirthdays';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatDay } from '@/utils/dates';
+import { getRecipientShortName } from '@/utils/recipients';
+
+/** The way to Birthdays while none is soon. */
+export function BirthdaysLink({ next }: { next: UpcomingBirthday | undefined }): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="balloon-outline" tint="tintOrange" tiltDegrees={3} />}
+        title="Birthdays"
+        subtitle={
+          next
+            ? `Next on ${formatDay(next.date)}: ${getRecipientShortName(next)}`
+            : 'Never miss one again.'
+        }
+        trailing={<Icon name="chevron-forward" size={20} />}
+        onPress={() => navigation.navigate('Birthdays')}
+      />
+    </ListCard>
+  );
+}
