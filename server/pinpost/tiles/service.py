@@ -16,6 +16,9 @@ from pinpost.tiles.archive import BUNDLED_MBTILES_PATH, Archive, open_archive
 from pinpost.tiles.grid import MAX_ZOOM, TileIndex, list_viewport_tiles
 from pinpost.tiles.schemas import MapCoverage
 
+# MapKit takes one tile size per overlay, and misplaces images of any other size.
+TILE_SIZE_PIXELS = 512
+
 
 class StoredTile(NamedTuple):
     archive: Archive
@@ -46,10 +49,11 @@ def read_tile_png(settings: Settings, tile: TileIndex) -> bytes:
 
 def convert_to_png(content: bytes) -> bytes:
     image = Image.open(BytesIO(content))
-    if image.format == "PNG":
+    size = (TILE_SIZE_PIXELS, TILE_SIZE_PIXELS)
+    if image.format == "PNG" and image.size == size:
         return content
     output = BytesIO()
-    image.save(output, "PNG")
+    image.convert("RGB").resize(size, Image.Resampling.HAMMING).save(output, "PNG")
     return output.getvalue()
 
 
@@ -67,6 +71,6 @@ def build_coverage(zoom: int, stored_tiles: list[StoredTile]) -> MapCoverage:
     attributions = {tile.archive.read_attribution() for tile in stored_tiles}
     return MapCoverage(
         max_zoom=zoom,
-        tile_size=Image.open(BytesIO(stored_tiles[0].content)).width,
+        tile_size=TILE_SIZE_PIXELS,
         attribution=" · ".join(sorted(filter(None, attributions))),
     )

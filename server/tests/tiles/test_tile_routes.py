@@ -38,7 +38,7 @@ async def test_invalid_tile_index_is_refused(client, path):
 async def test_coverage_of_a_starter_city(recipient):
     assert await fetch_coverage(recipient, NAPLES) == {
         "maxZoom": 11,
-        "tileSize": 768,
+        "tileSize": 512,
         "attribution": "© OpenStreetMap · GeoNames · Natural Earth · GSHHG",
     }
 
@@ -49,10 +49,10 @@ async def test_coverage_elsewhere_is_the_world_zoom(recipient, point):
 
 
 @pytest.mark.parametrize("point", [NAPLES, ALICE_SPRINGS])
-async def test_tiles_at_the_covered_zoom_have_the_reported_size(client, recipient, point):
+async def test_tiles_of_every_covered_zoom_have_the_reported_size(client, recipient, point):
     coverage = await fetch_coverage(recipient, point)
 
-    tiles = list_viewport_tiles(*point, coverage["maxZoom"])
+    tiles = [min(list_viewport_tiles(*point, zoom)) for zoom in range(coverage["maxZoom"] + 1)]
     widths = {(await fetch_tile_image(client, tile)).width for tile in tiles}
 
     assert widths == {coverage["tileSize"]}
