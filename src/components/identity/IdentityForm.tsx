@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { output } from 'zod/mini';
 
+import { UnsavedChangesSheet } from '@/components/sheets/UnsavedChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -19,7 +20,6 @@ import { getIdentityDefaults, identitySchema } from '@/utils/identityForm';
 import { formatCount } from '@/utils/text';
 
 import { DateOfBirthField } from './DateOfBirthField';
-import { DiscardAnswersSheet } from './DiscardAnswersSheet';
 import { DocumentPhotoField } from './DocumentPhotoField';
 
 interface Props {
@@ -104,6 +104,8 @@ export function IdentityForm({ header, previousCheck }: Props): ReactNode {
         autoComplete="street-address"
         autoCapitalize="words"
         multiline
+        // Lets iOS scroll the form, instead of the field, to keep the caret above the keyboard.
+        scrollEnabled={false}
       />
       <Controller
         control={control}
@@ -116,7 +118,11 @@ export function IdentityForm({ header, previousCheck }: Props): ReactNode {
           />
         )}
       />
-      <DiscardAnswersSheet hasAnswers={formState.isDirty} />
+      <UnsavedChangesSheet
+        hasChanges={formState.isDirty}
+        title="Leave without sending?"
+        message="For your privacy, we don’t keep these details on your phone."
+      />
     </Screen>
   );
 }

@@ -48,9 +48,8 @@ export function AmountCard({
       )}
       <TextInput
         aria-label="Amount"
-        inputMode="decimal"
+        inputMode={isSystemKeyboardHidden ? 'none' : 'decimal'}
         autoComplete="off"
-        showSoftInputOnFocus={!isSystemKeyboardHidden}
         keyboardAppearance={scheme}
         allowFontScaling={false}
         placeholder="$0"
@@ -60,8 +59,8 @@ export function AmountCard({
         onChangeText={(newText) => onChangeText(newText.replace(/^\$+/, ''))}
         style={[
           styles.input,
+          text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput,
           isCompact && styles.compactInput,
-          (isCompact || text.length > MAX_LARGE_TEXT_LENGTH) && styles.smallText,
         ]}
       />
       {error ? (
@@ -91,6 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  compactInput: { height: MIN_TOUCH_SIZE },
-  smallText: { fontSize: 36 },
+  longInput: { fontSize: 48 },
+  compactInput: { height: MIN_TOUCH_SIZE, fontSize: 36 },
 }));

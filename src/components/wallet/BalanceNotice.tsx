@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import type { WalletSummary } from '@/store/api/generated';
 import { getShortfallCents } from '@/utils/funding';
-import { formatCents } from '@/utils/money';
+import { formatCents, formatCentsShort } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatArrival } from '@/utils/transfers';
 
@@ -41,8 +41,8 @@ export function BalanceNotice({ wallet, amountCents }: Props): ReactNode {
     return (
       <Notice
         icon="time-outline"
-        title={`${formatCents(pendingCents)} is due ${formatArrival(pendingExpectedAt)}`}
-        subtitle={`${balanceText}. Make the card now and send it then.`}
+        title={balanceText}
+        subtitle={`+${formatCentsShort(pendingCents)} due ${formatArrival(pendingExpectedAt)}`}
       />
     );
   }

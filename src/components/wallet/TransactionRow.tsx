@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +17,8 @@ import {
   STATUS_LABELS,
 } from './transactionAppearance';
 
+const MIN_SINGLE_LINE_WIDTH = 375;
+
 interface Props {
   transaction: TransactionPublic;
   onPress: () => void;
@@ -30,6 +32,7 @@ function getAmountColor({ status, amountCents }: TransactionPublic): ColorName {
 }
 
 export function TransactionRow({ transaction, onPress }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const { title, icon, tint } = getTransactionAppearance(transaction);
   const status = getDisplayStatus(transaction);
   const day = formatDay(transaction.settledAt ?? transaction.createdAt);
@@ -42,6 +45,7 @@ export function TransactionRow({ transaction, onPress }: Props): ReactNode {
         status === 'completed' ? day : STATUS_LABELS[status],
         getTransactionDetail(transaction),
       )}
+      maxLineCount={width / fontScale >= MIN_SINGLE_LINE_WIDTH ? 1 : 2}
       trailing={
         <Text
           variant="bodyStrong"

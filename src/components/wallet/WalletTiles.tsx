@@ -13,6 +13,7 @@ import { formatCount } from '@/utils/text';
 import { formatAccountName } from '@/utils/transfers';
 
 const MIN_TILE_WIDTH = 130;
+const MIN_WINDOW_WIDTH_WITH_ICONS = 360;
 
 interface TileProps {
   title: string;
@@ -58,17 +59,18 @@ export function WalletTiles(): ReactNode {
 }
 
 function Tile({ title, subtitle, icon, tint, onPress }: TileProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   // With large text, each tile wraps onto its own row.
-  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, 2);
 
   return (
     <Touchable onPress={onPress} style={[styles.fill, { minWidth }]}>
       <Card tint={tint} style={styles.card}>
-        <View style={styles.heading}>
+        <View style={styles.fill}>
           <Text variant="bodyStrong">{title}</Text>
-          <Icon name={icon} size={18} />
+          <Text variant="secondary">{subtitle}</Text>
         </View>
-        <Text variant="secondary">{subtitle}</Text>
+        {width >= MIN_WINDOW_WIDTH_WITH_ICONS && <Icon name={icon} />}
       </Card>
     </Touchable>
   );
@@ -77,6 +79,11 @@ function Tile({ title, subtitle, icon, tint, onPress }: TileProps): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   fill: { flex: 1 },
-  card: { flexGrow: 1, padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: 14,
+  },
 });

@@ -3,7 +3,7 @@ import type { RefundReason, TransactionPublic, TransferStatus } from '@/store/ap
 import type { Tint } from '@/theme';
 import { getFirstName } from '@/utils/names';
 import { formatPhone } from '@/utils/phone';
-import { formatTransferMethod } from '@/utils/transfers';
+import { formatAccountName, formatTransferMethod } from '@/utils/transfers';
 
 interface TransactionAppearance {
   title: string;
@@ -70,7 +70,9 @@ export function getTransactionAppearance(transaction: TransactionPublic): Transa
 /** Returns the funding method, the refund's reason or the gift's place. */
 export function getTransactionDetail({ gift, transfer }: TransactionPublic): string | null {
   if (transfer) {
-    return formatTransferMethod(transfer);
+    return transfer.bankLink
+      ? formatAccountName(transfer.bankLink)
+      : formatTransferMethod(transfer);
   }
   return gift?.refundReason ? REFUND_LABELS[gift.refundReason] : (gift?.placeName ?? null);
 }

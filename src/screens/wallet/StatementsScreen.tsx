@@ -39,7 +39,7 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>): Rea
           <IntroCard
             icon="document-text-outline"
             tint="tintOrange"
-            title="Every cent, on paper"
+            title={'Every cent,\non paper.'}
             message="Tap a month to save, print or share its PDF."
           />
           <ListCard>

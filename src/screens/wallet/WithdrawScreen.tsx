@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { IdentityNotice } from '@/components/identity/IdentityNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { RequestError } from '@/components/ui/RequestError';
 import { Screen } from '@/components/ui/Screen';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import {
@@ -42,6 +44,7 @@ export function WithdrawScreen(): ReactNode {
 
 function WithdrawForm({ wallet, bankLinks }: WalletData): ReactNode {
   const { balanceCents } = wallet;
+  const navigation = useNavigation();
   const confirmationSheet = useSheet();
   const amount = useAmountInput(createWithdrawalAmountField(balanceCents));
   // Fixed when the sheet opens: the debit lowers the balance, which can invalidate `amount`.
@@ -91,23 +94,28 @@ function WithdrawForm({ wallet, bankLinks }: WalletData): ReactNode {
         <EmptyState
           icon="wallet-outline"
           title="Nothing to withdraw"
-          message="Gifts you redeem land in your wallet. You can move them to your bank from here."
+          message="Gifts you redeem land in your wallet, ready to move to your bank."
+          action={<Button label="Go back" variant="outline" onPress={navigation.goBack} />}
         />
       </Screen>
     );
   }
 
-  const button = method ? (
-    <Button
-      label={amount.cents ? `Withdraw ${formatCents(amount.cents)}` : 'Withdraw'}
-      onPress={amount.handleSubmit(openConfirmation)}
-    />
+  const footer = method ? (
+    <>
+      {!confirmationSheet.props.isOpen && <RequestError error={withdrawal.error} />}
+      <Button
+        isLoading={withdrawal.isRunning}
+        label={amount.cents ? `Withdraw ${formatCents(amount.cents)}` : 'Withdraw'}
+        onPress={amount.handleSubmit(openConfirmation)}
+      />
+    </>
   ) : (
     <Button label="Link bank" isLoading={bankLinking.isRunning} onPress={bankLinking.run} />
   );
 
   return (
-    <Screen header={header} footer={button}>
+    <Screen header={header} footer={footer}>
       <AmountCard {...amount.props} caption="Out of your wallet" hint="No fee" tint="tintBlue" />
       <QuickAmounts
         amountsCents={[

@@ -1,22 +1,28 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
-/** While `hasAnswers`, asks before the screen closes. */
-export function DiscardAnswersSheet({ hasAnswers }: { hasAnswers: boolean }): ReactNode {
+interface Props {
+  hasChanges: boolean;
+  title: string;
+  message: string;
+}
+
+/** While `hasChanges`, asks before the screen closes. */
+export function UnsavedChangesSheet({ hasChanges, title, message }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasAnswers, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmationSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title="Leave without sending?"
-      message="For your privacy, we don’t keep these details on your phone."
-      confirmLabel="Leave"
-      dismissLabel="Keep going"
+      title={title}
+      message={message}
+      confirmLabel="Discard"
+      dismissLabel="Keep editing"
       isDestructive
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />
