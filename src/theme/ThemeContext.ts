@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import { OUTLINE_WIDTH } from './metrics';
@@ -29,7 +29,10 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(lightTheme), dark: buildStyles(darkTheme) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(lightTheme)),
+    dark: StyleSheet.create(buildStyles(darkTheme)),
+  };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];
   };
