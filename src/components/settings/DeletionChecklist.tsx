@@ -32,7 +32,7 @@ export function DeletionChecklist({ status }: Props): ReactNode {
             tint: 'tintOrange',
             title: `Add the ${formatCents(-balanceCents)} you owe`,
             subtitle: 'Your bank returned a top-up',
-            onPress: () => navigation.navigate('AddFunds', { shortfallCents: -balanceCents }),
+            onPress: () => navigation.navigate('AddFunds'),
           },
     pending_transfer: {
       icon: 'time-outline',

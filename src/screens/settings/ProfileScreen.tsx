@@ -1,6 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { object } from 'zod/mini';
@@ -8,30 +7,26 @@ import { object } from 'zod/mini';
 import { AddressesSection } from '@/components/settings/AddressesSection';
 import { SignedEnvelope } from '@/components/settings/SignedEnvelope';
 import { NAME_INPUT_PROPS } from '@/components/settings/profileFields';
-import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { UnsavedChangesSheet } from '@/components/sheets/UnsavedChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { RequestError } from '@/components/ui/RequestError';
 import { Screen } from '@/components/ui/Screen';
-import type { ScreenProps } from '@/navigation/types';
 import { useProfile } from '@/session/ProfileContext';
 import { useUpdateProfileMutation } from '@/store/api/profile';
 import { nameField } from '@/utils/formFields';
 
 const nameSchema = object({ displayName: nameField });
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+export function ProfileScreen(): ReactNode {
   const { displayName } = useProfile();
   const [updateProfile, { isLoading, error }] = useUpdateProfileMutation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: standardSchemaResolver(nameSchema),
     defaultValues: { displayName },
   });
   const typedName = useWatch({ control, name: 'displayName' });
-
-  usePreventRemove(formState.isDirty, ({ data }) => setBlockedAction(data.action));
 
   const saveName = handleSubmit(async (profileUpdate) => {
     const result = await updateProfile({ profileUpdate });
@@ -56,15 +51,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       <SignedEnvelope name={typedName} />
       <FormTextField control={control} name="displayName" {...NAME_INPUT_PROPS} />
       <AddressesSection />
-      <ConfirmationSheet
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
+      <UnsavedChangesSheet
+        hasChanges={formState.isDirty}
         title="Discard the new name?"
         message={`You’ll keep signing your Drops as ${displayName}.`}
-        confirmLabel="Discard"
-        dismissLabel="Keep editing"
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       />
     </Screen>
   );
