@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
 
 import type { Services } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/permissions';
@@ -54,6 +55,7 @@ export function createFakeServices() {
     reminders: { ...createFakePermission(), ...createFakeReminders() },
     secureStorage: createFakeSecureStorage(),
     shareText: jest.fn(),
+    Carousel,
     SheetTextInput: TextInput,
     subscribeToLinks: createFakeLinks(),
   } satisfies Services;

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import type { Services } from '@/services/ServicesContext';
 import { deviceLocation } from '@/services/location';
 
+import { BrowserCarousel } from './BrowserCarousel';
 import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
 import { browserContacts } from './contacts';
@@ -42,6 +43,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     reminders: browserReminders,
     secureStorage: browserSecureStorage,
     shareText: (text) => alert(`On a phone, this opens the share sheet with:\n${text}`),
+    Carousel: BrowserCarousel,
     SheetTextInput: TextInput,
     subscribeToLinks: subscribeToBrowserLinks,
   };

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { Carousel } from 'react-native-reanimated-carousel';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
@@ -40,6 +41,7 @@ export interface Services {
   reminders: ReminderService;
   secureStorage: SecureStorage;
   shareText: (text: string) => void;
+  Carousel: typeof Carousel;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   subscribeToLinks: SubscribeToLinks;

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
 
 import type { Services } from './ServicesContext';
 import { deviceBiometrics } from './biometrics';
@@ -40,6 +41,7 @@ export function createDeviceServices(apiUrl: string): Services {
     reminders: deviceReminders,
     secureStorage: deviceSecureStorage,
     shareText: (message) => void Share.share({ message }),
+    Carousel,
     SheetTextInput: BottomSheetTextInput,
     subscribeToLinks: subscribeToDeviceLinks,
   };

@@ -1,11 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import type { CarouselPanGesture, CarouselRef } from 'react-native-reanimated-carousel';
 
+import { useServices } from '@/services/ServicesContext';
 import type { CardPage, MediaPublic } from '@/store/api/generated';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 
@@ -30,6 +27,7 @@ function configurePanGesture(gesture: CarouselPanGesture): void {
 
 /** A card's pages, swiped horizontally. Its parent must be as wide as the window. */
 export function CardPager({ pages, media }: Props): ReactNode {
+  const { Carousel } = useServices();
   const carouselRef = useRef<CarouselRef>(null);
   const { width } = useWindowDimensions();
   // Without a numeric height, the carousel's items keep the first height that they measure.

@@ -39,7 +39,7 @@ export const PARTY_ANIMAL: Template = {
   },
   note: {
     paperColor: 'white',
-    headline: 'Older? Yes. Wiser? Well…',
+    headline: 'Top dog for the day',
     body: 'Nobody makes an ordinary day feel like a party the way you do. Today it’s your turn to be made a fuss of.',
     prompts: [{ type: 'photo', prompt: 'Their silliest photo' }],
   },
