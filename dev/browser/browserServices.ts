@@ -2,7 +2,6 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { TextInput } from 'react-native';
 
 import type { Services } from '@/services/ServicesContext';
-import { deviceLocation } from '@/services/location';
 
 import { BrowserCarousel } from './BrowserCarousel';
 import { browserBiometrics } from './biometrics';
@@ -14,6 +13,7 @@ import { browserDocuments } from './documents';
 import { loadBrowserFiles } from './files';
 import { browserHostedPages } from './hostedPages';
 import { subscribeToBrowserLinks } from './links';
+import { browserLocation } from './location';
 import { browserMaps } from './maps';
 import { browserMediaLibrary } from './mediaLibrary';
 import { browserMediaSources } from './mediaSources';
@@ -34,7 +34,7 @@ export async function loadBrowserServices(apiUrl: string): Promise<Services> {
     DateTimeInput: BrowserDateTimeInput,
     files: await loadBrowserFiles(),
     hostedPages: browserHostedPages,
-    location: deviceLocation,
+    location: browserLocation,
     maps: browserMaps,
     mediaLibrary: browserMediaLibrary,
     mediaSources: browserMediaSources,

@@ -15,6 +15,7 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-key-0123456789abcdef")
     public_url: str = f"http://localhost:{API_PORT}"
     media_directory: Path = Path(__file__).parent.parent / ".media"
+    support_email: str | None = "support@example.com"
     # POST /dev/clock can advance the clock by years.
     session_lifetime_days: int = 36_500
     code_requests_per_client_per_hour: int = 1_000_000
