@@ -33,9 +33,13 @@ export function resolveTimeZone(timeZone: string | null | undefined): string {
   }
 }
 
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
 /** Formats "America/New_York" as "New York time". */
 export function formatTimeZone(timeZone: string): string {
-  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+  return `${getTimeZoneCity(timeZone)} time`;
 }
 
 function getOffsetMs(timestamp: number, timeZone: string): number {
