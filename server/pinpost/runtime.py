@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from pinpost.config import Settings
 from pinpost.database import create_engine
@@ -24,10 +24,12 @@ class Context:
 class Runtime:
     """Process-wide resources, for work that calls a provider between transactions."""
 
-    def __init__(self, settings: Settings, providers: Providers) -> None:
+    def __init__(
+        self, settings: Settings, providers: Providers, engine: AsyncEngine | None = None
+    ) -> None:
         self.settings = settings
         self.providers = providers
-        self.engine = create_engine(settings)
+        self.engine = engine or create_engine(settings)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     @asynccontextmanager

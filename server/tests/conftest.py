@@ -1,3 +1,4 @@
+import gc
 from datetime import UTC, datetime
 
 import httpx
@@ -12,6 +13,7 @@ from dev.settings import DevSettings
 from dev.users import create_funded_user
 from pinpost.auth.sessions import create_session_token
 from pinpost.database import migrate_database
+from pinpost.runtime import Runtime
 from pinpost.users.models import KycStatus
 from tests.support.clients import BASE_URL, UserClient
 from tests.support.database import delete_all_rows
@@ -30,10 +32,27 @@ def database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def cleanup_connection(database_url):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        yield connection
+
+
+@pytest.fixture(scope="session")
+async def shared_app(database_url):
+    """One application and engine: routes, connections and compiled SQL are slow to create."""
+    settings = DevSettings(database_url=database_url)
+    app = create_dev_app(settings, create_fake_providers(settings, FakeClock()))
+    # Excludes the imported modules and the collected tests from every later garbage collection.
+    gc.freeze()
+    yield app
+    await app.state.runtime.engine.dispose()
+
+
 @pytest.fixture
-def settings(database_url, tmp_path):
+def settings(database_url, cleanup_connection, tmp_path):
     """Settings with an empty database. Tests commit for real, so that they can race."""
-    delete_all_rows(database_url)
+    delete_all_rows(cleanup_connection)
     return DevSettings(
         database_url=database_url, media_directory=tmp_path / "media", public_url=BASE_URL
     )
@@ -50,10 +69,10 @@ def providers(settings, clock):
 
 
 @pytest.fixture
-async def app(settings, providers):
-    app = create_dev_app(settings, providers)
-    yield app
-    await app.state.runtime.engine.dispose()
+def app(shared_app, settings, providers):
+    """The shared application with this test's settings and providers. Add no routes to it."""
+    shared_app.state.runtime = Runtime(settings, providers, shared_app.state.runtime.engine)
+    return shared_app
 
 
 @pytest.fixture

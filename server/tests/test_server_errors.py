@@ -2,6 +2,7 @@ import httpx
 import psycopg
 import pytest
 
+from pinpost.app import create_api
 from tests.support.clients import BASE_URL, read_error
 
 
@@ -33,7 +34,9 @@ async def test_server_recovers_after_a_database_outage(sender, set_database_avai
     assert (await sender.get("/me")).status_code == 200
 
 
-async def test_unexpected_exception_gives_the_error_body(app):
+async def test_unexpected_exception_gives_the_error_body():
+    app = create_api()
+
     @app.get("/failure")
     async def raise_error():
         raise RuntimeError("internal detail")

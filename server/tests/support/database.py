@@ -1,11 +1,10 @@
-import psycopg
-
 from pinpost.database import Base
 
 
-def delete_all_rows(database_url):
-    with psycopg.connect(database_url) as connection:
-        tables = reversed(Base.metadata.sorted_tables)
-        connection.execute("ALTER TABLE wallet_transactions DISABLE TRIGGER USER")
-        connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
-        connection.execute("ALTER TABLE wallet_transactions ENABLE TRIGGER USER")
+def delete_all_rows(connection):
+    statements = [
+        "ALTER TABLE wallet_transactions DISABLE TRIGGER USER",
+        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
+        "ALTER TABLE wallet_transactions ENABLE TRIGGER USER",
+    ]
+    connection.execute(";".join(statements))

@@ -143,11 +143,13 @@ class MoneyMachine(RuleBasedStateMachine):
         assert self.run_coroutine(self.operations.get_ledger_total_cents()) == expected_cents
 
 
-async def test_money_operations_keep_the_ledger_consistent(runtime, clock, create_user):
+async def test_money_operations_keep_the_ledger_consistent(
+    runtime, clock, create_user, cleanup_connection
+):
     loop = asyncio.get_running_loop()
 
     async def create_operations():
-        delete_all_rows(runtime.settings.database_url)
+        delete_all_rows(cleanup_connection)
         runtime.providers = create_fake_providers(runtime.settings, FakeClock(clock.get_time()))
         users = [
             await create_user(balance_cents=OPENING_BALANCE_CENTS, kyc_status=kyc_status)

@@ -27,12 +27,14 @@ pytestmark = pytest.mark.usefixtures("clean_audit")
 
 async def count_list_statements(runtime, user):
     statements = []
-    event.listen(
+    listener = (
         runtime.engine.sync_engine,
         "before_cursor_execute",
         lambda *arguments: statements.append(arguments),
     )
+    event.listen(*listener)
     await list_transactions(user)
+    event.remove(*listener)
     return len(statements)
 
 
