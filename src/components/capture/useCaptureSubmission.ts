@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { SheetControlProps } from '@/components/ui/Sheet';
 import type { LocalMedia } from '@/store/slices/uploads';
@@ -9,21 +9,39 @@ export interface CaptureSheetProps extends SheetControlProps {
 }
 
 export interface CaptureSubmission {
-  /** Passes the media to `onCapture`, then closes the sheet. Never rejects. */
+  /** If the sheet is open, passes the media to `onCapture` and closes it. Never rejects. */
   submit: (media: LocalMedia | Promise<LocalMedia>) => Promise<void>;
   /** Stays true while the sheet closes, so that the media cannot be submitted twice. */
   isSubmitting: boolean;
   errorMessage: string | null;
 }
 
-export function useCaptureSubmission({ onCapture, onClose }: CaptureSheetProps): CaptureSubmission {
+export function useCaptureSubmission({
+  isOpen,
+  onCapture,
+  onClose,
+}: CaptureSheetProps): CaptureSubmission {
   const [status, setStatus] = useState<'idle' | 'submitting' | 'failed'>('idle');
+  // The user can close the sheet while a large file is being converted or copied.
+  const isOpenRef = useRef(isOpen);
+
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, [isOpen]);
 
   async function submitMedia(media: LocalMedia | Promise<LocalMedia>): Promise<void> {
+    if (!isOpenRef.current) {
+      return;
+    }
     setStatus('submitting');
     try {
       await onCapture(await media);
-      onClose();
+      if (isOpenRef.current) {
+        onClose();
+      }
     } catch {
       setStatus('failed');
     }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { TEXT_STYLE_VARIANTS } from '@/components/card/cardContent';
 import { EditorSheet, useUnsavedWork } from '@/components/sheets/EditorSheet';
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { SheetControlProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
@@ -96,11 +96,16 @@ function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Prop
           { height, backgroundColor: paperFill },
         ]}
       />
-      <SegmentedControl
-        options={STYLE_OPTIONS}
-        value={textStyle}
-        onChange={(newStyle) => setEditedBlock({ ...editedBlock, textStyle: newStyle })}
-      />
+      <ChipRow>
+        {STYLE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={value === textStyle}
+            onPress={() => setEditedBlock({ ...editedBlock, textStyle: value })}
+          />
+        ))}
+      </ChipRow>
       {isOverLimit && (
         <ErrorText
           message={`That’s over ${FORMATTED_LIMIT} characters. Shorten it, or move some to a second text.`}

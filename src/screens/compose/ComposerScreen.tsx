@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { AddBlockToolbar } from '@/components/composer/AddBlockToolbar';
@@ -23,6 +23,8 @@ import { useAppSelector } from '@/store/hooks';
 import { type Draft, type DraftBlock, selectDraft } from '@/store/slices/drafts';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import { createBlock, hasContent } from '@/utils/pageEditing';
+
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 interface BlockEdit {
   /** Differs for each opening, so that an editor never starts with the state of the last one. */
@@ -52,6 +54,7 @@ export function ComposerScreen({ navigation, route }: ScreenProps<'Composer'>): 
 function Composer({ draft, onPreview }: { draft: Draft; onPreview: () => void }): ReactNode {
   const editor = useCardEditor(draft);
   const saveStatus = useSaveStatus(draft);
+  const { width } = useWindowDimensions();
   const templateSheet = useSheet();
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const [blockEdit, setBlockEdit] = useState<BlockEdit | null>(null);
@@ -81,7 +84,7 @@ function Composer({ draft, onPreview }: { draft: Draft; onPreview: () => void })
       header={
         <Header
           overline={saveStatus}
-          title="Make the card"
+          title={width < MIN_WIDTH_FOR_FULL_TITLE ? 'Your card' : 'Make the card'}
           trailing={<Button label="Preview" size="small" onPress={onPreview} />}
         />
       }

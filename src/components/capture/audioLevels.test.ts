@@ -1,0 +1,16 @@
+import { buildWaveform, convertDecibelsToLevel } from './audioLevels';
+
+test.each([
+  [undefined, 0],
+  [-160, 0],
+  [-27.5, 50],
+  [3, 100],
+])('a reading of %s dBFS is level %i', (decibels, expectedLevel) => {
+  expect(convertDecibelsToLevel(decibels)).toBe(expectedLevel);
+});
+
+test('a waveform keeps the shape of a quiet recording', () => {
+  const levels = [...Array(120).fill(10), ...Array(120).fill(40)];
+
+  expect(buildWaveform(levels)).toEqual([...Array(24).fill(25), ...Array(24).fill(100)]);
+});
