@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expectText, tapButton, tapTab } from './support/actions';
+import { expectText, tapButton } from './support/actions';
 import { callApi, createRecipient, createSender } from './support/api';
 import {
   addAudio,
@@ -18,6 +18,7 @@ import {
   selectPage,
   waitForSheetsToClose,
 } from './support/composer';
+import { openReceivedDrop } from './support/drops';
 import { expect, test } from './support/fixtures';
 import { API_URL } from './support/servers';
 
@@ -95,6 +96,8 @@ test('a 10-page Drop with all six block types reaches its recipient and plays', 
   await tapButton(page, 'Add GIF');
   await tapButton(page, 'Thank you GIF');
   await addPage(page);
+  await addText(page, 'Dinner is on me');
+  await addPage(page);
   await addText(page, 'With love');
   await tapButton(page, 'Page options');
   await tapButton(page, 'Duplicate page');
@@ -104,9 +107,7 @@ test('a 10-page Drop with all six block types reaches its recipient and plays', 
   await page.close();
 
   const viewer = await openApp(recipient, OPTIONS);
-  await tapTab(viewer, 'Activity');
-  await tapTab(viewer, 'Your Cards');
-  await tapButton(viewer, /^From Sam/i);
+  await openReceivedDrop(viewer);
   await tapButton(viewer, 'Open it');
   await expectText(viewer, 'Happy birthday, Maya!');
   for (const expectPageContent of [
@@ -116,6 +117,7 @@ test('a 10-page Drop with all six block types reaches its recipient and plays', 
     () => expectImageWidth(viewer, 'Drawing', 1000),
     () => expectImageWidth(viewer, 'GIF', 240),
     () => expectImageWidth(viewer, 'GIF', 480),
+    () => expectText(viewer, 'Dinner is on me'),
     () => expectText(viewer, 'With love'),
     () => expect(viewer.getByLabel('Page 10 of 10')).toBeVisible(),
   ]) {

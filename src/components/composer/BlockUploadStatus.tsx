@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors, outline }) => {
     progress: {
       ...panel,
       position: 'absolute',
+      zIndex: 1,
       bottom: -10,
       alignSelf: 'center',
       paddingHorizontal: 10,
@@ -82,7 +83,7 @@ const useStyles = createStyles(({ colors, outline }) => {
       pointerEvents: 'none',
     },
     bar: { width: 48 },
-    failure: { ...panel, marginTop: spacing.xs, padding: 10 },
+    failure: { ...panel, marginBottom: spacing.sm, padding: 10, paddingRight: spacing.lg },
     failureMessage: { flex: 1 },
   };
 });

@@ -44,6 +44,9 @@ export const EditableBlock = memo(function EditableBlock({
   return (
     <View onLayout={({ nativeEvent }) => isSelected && onMove(nativeEvent.layout.y)}>
       {isSelected && <View style={styles.selection} />}
+      {block.mediaId && (
+        <BlockUploadStatus mediaId={block.mediaId} onReplace={() => onEdit(block)} />
+      )}
       {isPlayer ? (
         content
       ) : (
@@ -66,9 +69,6 @@ export const EditableBlock = memo(function EditableBlock({
         >
           <IconTile icon="ellipsis-horizontal" size={26} tiltDegrees={4} />
         </Touchable>
-      )}
-      {block.mediaId && (
-        <BlockUploadStatus mediaId={block.mediaId} onReplace={() => onEdit(block)} />
       )}
     </View>
   );

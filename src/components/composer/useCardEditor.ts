@@ -24,7 +24,7 @@ import {
   upsertItem,
 } from '@/utils/pageEditing';
 
-import { useUndoToast } from './useUndoToast';
+import type { Removal } from './UndoBar';
 
 type PagesUpdate = (pages: DraftPage[]) => DraftPage[];
 
@@ -33,6 +33,9 @@ export interface CardEditor {
   page: DraftPage;
   pageIndex: number;
   pages: DraftPage[];
+  /** The latest removal of a page or a block, while it can be undone. */
+  lastRemoval: Removal | null;
+  clearLastRemoval: () => void;
   selectPage: (index: number) => void;
   addPage: () => void;
   duplicatePage: () => void;
@@ -76,7 +79,7 @@ function updateDraftPages(
 
 export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
   const dispatch = useAppDispatch();
-  const offerUndo = useUndoToast();
+  const [lastRemoval, setLastRemoval] = useState<Removal | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const pageIndex = Math.min(selectedIndex, pages.length - 1);
   // A draft always has a page.
@@ -100,6 +103,8 @@ export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
     page,
     pageIndex,
     pages,
+    lastRemoval,
+    clearLastRemoval: () => setLastRemoval(null),
     selectPage: setSelectedIndex,
     addPage: () => insertPage(pages.length, createPageAfter(pages.at(-1))),
     duplicatePage: () => insertPage(pageIndex + 1, copyPage(page)),
@@ -111,7 +116,10 @@ export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
 
     deletePage() {
       if (editPages((current) => removeItem(current, page.id))) {
-        offerUndo(`Page ${pageIndex + 1} deleted`, () => insertPage(pageIndex, page));
+        setLastRemoval({
+          message: `Page ${pageIndex + 1} deleted`,
+          undo: () => insertPage(pageIndex, page),
+        });
       }
     },
 
@@ -126,6 +134,7 @@ export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
     replaceWithTemplate(templateId, templatePages) {
       editPages(() => templatePages, { templateId });
       setSelectedIndex(0);
+      setLastRemoval(null);
     },
 
     checkBlockFits: (block) => checkLimits([{ ...page, blocks: upsertItem(page.blocks, block) }]),
@@ -137,9 +146,10 @@ export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
       const block = page.blocks[index];
       if (block) {
         editBlocks((blocks) => removeItem(blocks, blockId));
-        offerUndo(`${BLOCK_LABELS[block.type]} removed`, () =>
-          editBlocks((blocks) => insertItem(blocks, index, block)),
-        );
+        setLastRemoval({
+          message: `${BLOCK_LABELS[block.type]} removed`,
+          undo: () => editBlocks((blocks) => insertItem(blocks, index, block)),
+        });
       }
     },
   };
