@@ -25,8 +25,6 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
   const title = `Page ${pageIndex + 1} of ${pages.length}`;
   const isOnlyPage = pages.length === 1;
   const isCardFull = pages.length === MAX_PAGE_COUNT;
-  // A second tap during the closing animation would act on another page.
-  const isClosing = !sheet.props.isOpen;
 
   function closeAfter(action: () => void): void {
     action();
@@ -84,7 +82,7 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
             tint="tintYellow"
             label="Duplicate"
             aria-label="Duplicate page"
-            disabled={isCardFull || isClosing}
+            disabled={isCardFull}
             onPress={() => closeAfter(editor.duplicatePage)}
           />
           <ToolbarButton
@@ -92,7 +90,7 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
             tint="tintOrange"
             label="Delete"
             aria-label="Delete page"
-            disabled={isOnlyPage || isClosing}
+            disabled={isOnlyPage}
             onPress={() => closeAfter(editor.deletePage)}
           />
         </Toolbar>

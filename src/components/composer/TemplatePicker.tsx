@@ -36,11 +36,8 @@ export function TemplatePicker({ draft, editor, ...sheetProps }: Props): ReactNo
   }
 
   function applyChoice(apply: CardEditor['appendTemplate']): void {
-    // A second tap during the closing animation would repeat the page identifiers.
-    if (question.props.isOpen) {
-      question.close();
-      apply(choice.templateId, choice.pages);
-    }
+    question.close();
+    apply(choice.templateId, choice.pages);
   }
 
   return (

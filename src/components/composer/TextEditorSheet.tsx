@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TEXT_STYLE_VARIANTS } from '@/components/card/cardContent';
@@ -32,20 +32,66 @@ interface Props extends SheetControlProps {
   onClear: () => void;
 }
 
-export function TextEditorSheet(props: Props): ReactNode {
+/** A keystroke renders the editor alone. The draft, and so the page, changes after a pause. */
+export function TextEditorSheet({
+  block,
+  paperFill,
+  isOpen,
+  onClose,
+  onSave,
+  onClear,
+}: Props): ReactNode {
+  const lastChangeRef = useRef<DraftBlock>(null);
+  const saveTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function saveIfValid(changedBlock: DraftBlock): void {
+    const text = changedBlock.text?.trim();
+    if (text && countCodePoints(text) <= MAX_TEXT_LENGTH) {
+      onSave({ ...changedBlock, text });
+    }
+  }
+
+  function scheduleSave(changedBlock: DraftBlock): void {
+    lastChangeRef.current = changedBlock;
+    clearTimeout(saveTimeoutRef.current);
+    saveTimeoutRef.current = setTimeout(() => saveIfValid(changedBlock), SAVE_DELAY_MS);
+  }
+
+  function saveAndClose(): void {
+    const changedBlock = lastChangeRef.current;
+    clearTimeout(saveTimeoutRef.current);
+    if (changedBlock?.text?.trim()) {
+      saveIfValid(changedBlock);
+    } else if (changedBlock) {
+      onClear();
+    }
+    onClose();
+  }
+
   return (
     <EditorSheet
-      {...props}
+      isOpen={isOpen}
+      onClose={saveAndClose}
       title="Your words"
       discardTitle="Discard your latest changes?"
       discardMessage={`This text is over ${FORMATTED_LIMIT} characters, so they haven’t been saved.`}
     >
-      <TextEditor {...props} />
+      <TextEditor
+        block={block}
+        paperFill={paperFill}
+        onChange={scheduleSave}
+        onDone={saveAndClose}
+      />
     </EditorSheet>
   );
 }
 
-function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Props): ReactNode {
+interface EditorProps extends Pick<Props, 'block' | 'paperFill'> {
+  onChange: (block: DraftBlock) => void;
+  onDone: () => void;
+}
+
+function TextEditor({ block, paperFill, onChange, onDone }: EditorProps): ReactNode {
   const { SheetTextInput } = useServices();
   const { scheme } = useTheme();
   const height = useIsCompactScreen() ? 96 : 176;
@@ -56,26 +102,11 @@ function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Prop
   const isOverLimit = length > MAX_TEXT_LENGTH;
   useUnsavedWork(isOverLimit);
 
-  const saveText = useEffectEvent(() => {
-    if (text.trim()) {
-      onSave({ ...editedBlock, text: text.trim() });
-    } else if (!isOpen) {
-      onClear();
-    }
-  });
-
-  // A keystroke renders this editor alone. The draft, and so the page, changes after a pause.
-  useEffect(() => {
-    if (editedBlock === block || isOverLimit) {
-      return;
-    }
-    if (!isOpen) {
-      saveText();
-      return;
-    }
-    const timeout = setTimeout(() => saveText(), SAVE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [block, editedBlock, isOpen, isOverLimit]);
+  function changeBlock(changes: Partial<DraftBlock>): void {
+    const newBlock = { ...editedBlock, ...changes };
+    setEditedBlock(newBlock);
+    onChange(newBlock);
+  }
 
   return (
     <>
@@ -84,7 +115,7 @@ function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Prop
         autoFocus
         multiline
         value={text}
-        onChangeText={(newText) => setEditedBlock({ ...editedBlock, text: newText })}
+        onChangeText={(newText) => changeBlock({ text: newText })}
         placeholder={block.prompt ?? 'Say something lovely'}
         placeholderTextColor={lightColors.textSecondary}
         cursorColor={lightColors.brand}
@@ -102,7 +133,7 @@ function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Prop
             key={value}
             label={label}
             isSelected={value === textStyle}
-            onPress={() => setEditedBlock({ ...editedBlock, textStyle: value })}
+            onPress={() => changeBlock({ textStyle: value })}
           />
         ))}
       </ChipRow>
@@ -124,7 +155,7 @@ function TextEditor({ block, paperFill, isOpen, onClose, onSave, onClear }: Prop
           label="Done"
           size="small"
           disabled={isOverLimit}
-          onPress={onClose}
+          onPress={onDone}
           style={styles.half}
         />
       </View>

@@ -127,7 +127,8 @@ export function useCardEditor({ id: draftId, pages }: Draft): CardEditor {
       editPages((current) => upsertItem(current, { ...page, paperColor })),
 
     appendTemplate(templateId, templatePages) {
-      editPages((current) => [...current, ...templatePages], { templateId });
+      // upsertItem keeps the page identifiers unique after a double tap.
+      editPages((current) => templatePages.reduce(upsertItem<DraftPage>, current), { templateId });
       setSelectedIndex(pages.length);
     },
 

@@ -142,6 +142,16 @@ describe('text', () => {
     expect(getTexts()).toEqual([[]]);
   });
 
+  test('clearing saved text removes its block', async () => {
+    const { getTexts } = await typeNewText('Hello');
+    await advanceTime(500);
+
+    await fillField('Text', '');
+    await pressByLabel('Done');
+
+    expect(getTexts()).toEqual([[]]);
+  });
+
   test('blank text adds no block', async () => {
     const { getTexts } = await typeNewText('  \n');
 

@@ -4,8 +4,8 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createFakeServices } from '@test/fakeServices';
 import { FAKE_FILE_BYTES } from '@test/fakeFiles';
+import { createFakeServices } from '@test/fakeServices';
 import { mockServer } from '@test/mockServer';
 import { advanceTime, fillField, pressButton } from '@test/renderApp';
 import { buildPages, pressByLabel, renderComposer } from '@test/renderComposer';
