@@ -1,6 +1,6 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 
-import type { TestUser } from './api';
+import { callApi, type TestUser } from './api';
 import { API_URL, APP_URL } from './servers';
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -41,6 +41,7 @@ export const test = baseTest.extend<Fixtures>({
     });
 
     await Promise.all(browser.contexts().map((context) => context.close()));
+    await callApi(null, 'DELETE', '/dev/clock');
     expect(uncaughtErrors).toEqual([]);
   },
 });

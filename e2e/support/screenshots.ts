@@ -21,6 +21,9 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    for (const dialog of await page.getByRole('dialog').elementHandles()) {
+      await dialog.waitForElementState('stable');
+    }
     const png = (await page.screenshot({ scale: 'css' })).toString('base64');
     images.unshift(`<img width="${viewport.width}" src="data:image/png;base64,${png}">`);
   }

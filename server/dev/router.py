@@ -1,6 +1,6 @@
 """Routes for the fake inbox and the end-to-end tests."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -54,3 +54,8 @@ async def advance_clock(
 ) -> None:
     providers.clock.advance_time(timedelta(seconds=body.advance_seconds))
     await run_all_jobs(runtime)
+
+
+@router.delete("/clock", status_code=204, dependencies=LOOPBACK_ONLY)
+async def reset_clock(providers: FakeProvidersDependency) -> None:
+    providers.clock.set_time(datetime.now(UTC))
