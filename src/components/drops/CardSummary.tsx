@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { PageThumbnail } from '@/components/card/PageThumbnail';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Tape } from '@/components/ui/Tape';
 import { Text } from '@/components/ui/Text';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import type { DropDetail } from '@/store/api/generated';
@@ -26,11 +25,13 @@ export function CardSummary({ drop }: Props): ReactNode {
   }
 
   return (
-    <Card variant="hero" tint="tintIndigo" tiltDegrees={-0.5} style={styles.card}>
-      <View style={styles.thumbnail}>
-        <PageThumbnail page={firstPage} media={drop.media} width={thumbnailWidth} />
-        <Tape />
-      </View>
+    <Card variant="hero" tint="tintIndigo" tiltDegrees={-0.5} hasTape style={styles.card}>
+      <PageThumbnail
+        page={firstPage}
+        media={drop.media}
+        width={thumbnailWidth}
+        style={styles.thumbnail}
+      />
       <View style={styles.details}>
         <Text variant="cardHeadline">{formatCents(drop.amountCents ?? 0)}</Text>
         <Text variant="bodyStrong" numberOfLines={3}>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CATEGORIES } from '@/components/places/categories';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Postage } from '@/components/ui/Postage';
+import { Stamp } from '@/components/ui/Stamp';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { DropSummary } from '@/store/api/generated';
@@ -18,6 +19,10 @@ import { getExpiryWarning, getStatusBadge, isSealed } from './dropStatus';
 
 export const ENVELOPE_HEIGHT = 160;
 
+// The width of the margins and the postage, and the average width of a handwritten character.
+const RESERVED_WIDTH = 244;
+const CHARACTER_WIDTH = 12;
+
 // A sealed envelope does not give away the kind of gift.
 const SEALED_APPEARANCE = { icon: 'gift-outline', tint: 'tintYellow' } as const;
 
@@ -28,6 +33,9 @@ interface Props {
 
 export function DropEnvelope({ drop, tiltDegrees }: Props): ReactNode {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const name = getCounterpartName(drop);
+  const hasRoomForPostmark = name.length * CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
   const isSender = drop.role === 'sender';
   const { icon, tint } =
     drop.place && !isSealed(drop) ? CATEGORIES[drop.place.category] : SEALED_APPEARANCE;
@@ -45,14 +53,18 @@ export function DropEnvelope({ drop, tiltDegrees }: Props): ReactNode {
           <View style={styles.fill}>
             <Text variant="overline">{isSender ? 'To' : 'From'}</Text>
             <Text variant="handwriting" numberOfLines={2}>
-              {getCounterpartName(drop)}
+              {name}
             </Text>
           </View>
-          <Postage
-            icon={icon}
-            city={drop.place?.city ?? ''}
-            date={drop.sentAt ?? drop.deliverAt ?? drop.updatedAt}
-          />
+          {hasRoomForPostmark ? (
+            <Postage
+              icon={icon}
+              city={drop.place?.city ?? ''}
+              date={drop.sentAt ?? drop.deliverAt ?? drop.updatedAt}
+            />
+          ) : (
+            <Stamp icon={icon} />
+          )}
         </View>
         <View style={styles.bottom}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>

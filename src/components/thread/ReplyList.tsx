@@ -6,15 +6,12 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/session/ProfileContext';
-import type { ReplyPublic } from '@/store/api/generated';
-import type { PendingReply } from '@/store/slices/replies';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import { formatDay, formatTime } from '@/utils/dates';
 
 import { PendingReplyBubble } from './PendingReplyBubble';
 import { ReplyBubble } from './ReplyBubble';
-
-export type ThreadItem = ReplyPublic | PendingReply;
+import { isStored, type ThreadItem } from './threadItems';
 
 interface Props {
   /** Oldest first. */
@@ -23,10 +20,6 @@ interface Props {
   header: ReactNode;
   onLoadOlder: () => void;
   onReport: (replyId: string) => void;
-}
-
-function isStored(item: ThreadItem | undefined): item is ReplyPublic {
-  return item !== undefined && 'createdAt' in item;
 }
 
 export function ReplyList({
@@ -55,6 +48,7 @@ export function ReplyList({
     const isOwn = item.authorId === profile.id;
     return (
       <>
+        {index === 0 && header}
         {startsDay && (
           <Text variant="captionStrong" color="textSecondary" align="center" style={styles.day}>
             {formatDay(item.createdAt)}
@@ -86,7 +80,6 @@ export function ReplyList({
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
-      ListHeaderComponent={<>{header}</>}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: 0.3,

@@ -7,6 +7,7 @@ import { SafetySheet } from '@/components/safety/SafetySheet';
 import { ThreadSkeleton } from '@/components/skeletons/ThreadSkeleton';
 import { ReplyComposer } from '@/components/thread/ReplyComposer';
 import { ReplyList } from '@/components/thread/ReplyList';
+import { listThreadItems } from '@/components/thread/threadItems';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -44,14 +45,14 @@ function Thread({ drop }: { drop: DropDetail }): ReactNode {
   const [markRepliesRead] = useMarkRepliesReadMutation();
 
   const pages = repliesQuery.currentData?.pages;
-  const items = useMemo(() => {
-    const storedReplies = pages?.flatMap((page) => page.items).reverse() ?? [];
-    const storedIds = new Set(storedReplies.map((reply) => reply.id));
-    return [
-      ...storedReplies,
-      ...pendingReplies.filter((reply) => reply.dropId === dropId && !storedIds.has(reply.id)),
-    ];
-  }, [dropId, pages, pendingReplies]);
+  const items = useMemo(
+    () =>
+      listThreadItems(
+        pages ?? [],
+        pendingReplies.filter((reply) => reply.dropId === dropId),
+      ),
+    [dropId, pages, pendingReplies],
+  );
 
   const isReading = isFocused && !isLocked && repliesQuery.isSuccess;
   useEffect(() => {
