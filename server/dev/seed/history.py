@@ -27,11 +27,16 @@ def build_page(paper_color: str, headline: str, note: str, *media_blocks: Json) 
     return {"id": str(uuid4()), "paperColor": paper_color, "blocks": blocks}
 
 
+def build_cover(template_id: str, paper_color: str, headline: str, note: str) -> Json:
+    return build_page(paper_color, headline, note) | {"artworkId": f"{template_id}-cover"}
+
+
 async def build_birthday_card(sender: SeedUser) -> list[Json]:
     photo = {"type": "photo", "mediaId": await sender.upload_media("photo", draw_seascape())}
     audio = {"type": "audio", "mediaId": await sender.upload_media("audio", synthesize_tune())}
     return [
-        build_page("orange", "Happy birthday, Maya!", "The first pizza in Naples is on me.", photo),
+        build_cover("make-a-wish", "orange", "Happy birthday, Maya!", "Make it a big wish."),
+        build_page("yellow", "Buon viaggio", "The first pizza in Naples is on me.", photo),
         build_page("blue", "Press play", "Love, Sam", audio),
     ]
 
@@ -39,13 +44,19 @@ async def build_birthday_card(sender: SeedUser) -> list[Json]:
 async def seed_past_drops(
     clock: FakeClock, sam: SeedUser, maya: SeedUser, lena: SeedUser, jon: SeedUser
 ) -> None:
-    pages = [build_page("yellow", "Lunch is covered", "Get the pastrami.")]
+    pages = [build_cover("my-treat", "yellow", "Lunch is covered", "Get the pastrami.")]
     await sam.open_drop(await lena.send_drop(sam, DELI_ID, 3000, pages))
 
     clock.advance_time(timedelta(days=310))
-    pages = [build_page("green", "In your name", "A few more dinners on a few more tables.")]
+    pages = [
+        build_cover(
+            "good-things-grow", "green", "In your name", "A few more dinners on a few more tables."
+        )
+    ]
     await sam.open_drop(await jon.send_drop(sam, CHARITY_ID, 5000, pages))
-    pages = [build_page("blue", "Thanks a bunch", "The late set is the good one.")]
+    pages = [
+        build_cover("thanks-a-bunch", "blue", "Thanks a bunch", "The late set is the good one.")
+    ]
     await jon.open_drop(await sam.send_drop(jon, JAZZ_CLUB_ID, 2500, pages))
 
     clock.advance_time(timedelta(days=32))
@@ -58,9 +69,17 @@ async def seed_past_drops(
     await maya.create_reply(drop_path, "audio", mediaId=audio_id)
 
     clock.advance_time(timedelta(days=1))
-    pages = [build_page("violet", "Your turn", "Two slices, standing up, like a local.")]
+    pages = [
+        build_cover(
+            "better-together", "violet", "Your turn", "Two slices, standing up, like a local."
+        )
+    ]
     await maya.send_drop(sam, PARTNER_VENUE_ID, 2000, pages)
-    pages = [build_page("indigo", "Wish I were there", "Say hello to the Mona Lisa for me.")]
+    pages = [
+        build_cover(
+            "same-moon", "indigo", "Wish I were there", "Say hello to the Mona Lisa for me."
+        )
+    ]
     await lena.send_drop(maya, MUSEUM_ID, 3500, pages)
 
 
@@ -68,7 +87,11 @@ async def seed_upcoming_drops(
     clock: FakeClock, sender: SeedUser, lena: SeedUser, jon: SeedUser
 ) -> None:
     deliver_at = (clock.get_time() + timedelta(days=12)).replace(hour=8, minute=0, second=0)
-    pages = [build_page("violet", "Bon voyage!", "Your first morning in Paris is sorted.")]
+    pages = [
+        build_cover(
+            "little-lift", "violet", "Bon voyage!", "Your first morning in Paris is sorted."
+        )
+    ]
     await sender.send_drop(
         lena,
         MUSEUM_ID,
@@ -78,7 +101,9 @@ async def seed_upcoming_drops(
         deliverTimeZone="Europe/Paris",
     )
     await sender.save_draft(jon, [build_page("blue", "Miss you", "Dinner soon?")])
-    pages = [build_page("yellow", "You got the job!", "This calls for a sandwich.")]
+    pages = [
+        build_cover("you-are-a-star", "yellow", "You got the job!", "This calls for a sandwich.")
+    ]
     await sender.save_draft(lena, pages, placeId=DELI_ID, amountCents=2500)
 
 
