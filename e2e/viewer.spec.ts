@@ -31,6 +31,22 @@ async function disconnectApi(page: Page) {
   await expect(page.evaluate((url) => fetch(url), `${API_URL}/health/live`)).rejects.toThrow();
 }
 
+/** Explicit timestamps give the gesture the same velocity on a slow machine. */
+async function swipeLeft(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const startTimeS = Date.now() / 1000;
+  const eventTypes = ['mousePressed', ...Array(8).fill('mouseMoved'), 'mouseReleased'];
+  for (const [index, type] of eventTypes.entries()) {
+    await devtools.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: 340 - 30 * index,
+      y: 110,
+      timestamp: startTimeS + index / 100,
+    });
+  }
+}
+
 test('acceptance check 8: opening a Drop shows "Opened" on the sender’s Sent list', async ({
   openApp,
 }) => {
@@ -103,10 +119,7 @@ test('swiping to the next page stops the video', async ({ openApp }) => {
   // A looping video cannot stop by reaching its end.
   await page.locator('video').evaluate((video: HTMLVideoElement) => (video.loop = true));
 
-  await page.mouse.move(340, 110);
-  await page.mouse.down();
-  await page.mouse.move(40, 110, { steps: 8 });
-  await page.mouse.up();
+  await swipeLeft(page);
 
   await expect(page.getByLabel('Page 2 of 2')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);

@@ -1,19 +1,22 @@
-import { type ReactElement, type RefAttributes, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { makeMutable } from 'react-native-reanimated';
+import { type ReactElement, type RefAttributes, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselProps, type CarouselRef } from 'react-native-reanimated-carousel';
+
+function setParentHidden(element: unknown, isHidden: boolean): void {
+  if (element instanceof HTMLElement) {
+    element.parentElement?.setAttribute('aria-hidden', String(isHidden));
+  }
+}
 
 /**
  * Phones compile the carousel's source, but its browser build is precompiled for an older Worklets
- * version, and reacts to neither a resize nor a page change when it sets `aria-hidden`. A new key
- * and a new offset value make it compute both again.
+ * version. That build neither follows a resize nor updates its items' `aria-hidden`.
  */
 export function BrowserCarousel<Item>(
   props: CarouselProps<Item> & RefAttributes<CarouselRef>,
 ): ReactElement {
   const { width } = useWindowDimensions();
   const [index, setIndex] = useState(0);
-  const offset = useMemo(() => makeMutable(-index * width), [index, width]);
 
   function handleSnap(newIndex: number): void {
     setIndex(newIndex);
@@ -25,8 +28,12 @@ export function BrowserCarousel<Item>(
       {...props}
       key={width}
       defaultIndex={index}
-      scrollOffsetValue={offset}
       onSnapToItem={handleSnap}
+      renderItem={(info) => (
+        <View ref={(view) => setParentHidden(view, info.index !== index)} style={{ flex: 1 }}>
+          {props.renderItem(info)}
+        </View>
+      )}
     />
   );
 }

@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
   status: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     backgroundColor: colors.skeleton,
   },
   image: { pointerEvents: 'none' },
