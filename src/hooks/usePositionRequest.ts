@@ -4,6 +4,8 @@ import { useServices } from '@/services/ServicesContext';
 import type { Position } from '@/services/location';
 import { type LocationFailure, type Precision, requestPosition } from '@/utils/positioning';
 
+import { usePermission } from './usePermission';
+
 interface PositionRequest {
   /** Prompts for the permission if necessary. Resolves to undefined and sets `failure` on failure. */
   locateDevice: () => Promise<Position | undefined>;
@@ -13,6 +15,7 @@ interface PositionRequest {
 
 export function usePositionRequest(precision: Precision): PositionRequest {
   const { location } = useServices();
+  const permission = usePermission(location);
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<LocationFailure>();
 
@@ -24,5 +27,6 @@ export function usePositionRequest(precision: Precision): PositionRequest {
     return result.position;
   }
 
-  return { locateDevice, isLocating, failure };
+  const wasGrantedInSettings = failure === 'denied' && permission.status === 'granted';
+  return { locateDevice, isLocating, failure: wasGrantedInSettings ? undefined : failure };
 }

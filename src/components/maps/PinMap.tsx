@@ -12,6 +12,9 @@ import { fitCamera } from '@/utils/mapCamera';
 import { buildMarkers, type Pin } from './markers';
 import { useMapFrame } from './useMapFrame';
 
+/** The tallest map that the server's coverage guarantees tiles for. */
+export const MAX_MAP_HEIGHT = 300;
+
 interface Props {
   pins: Pin[];
   /** The points to keep in view, most important first. With none, the map stays where it is. */

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
 import { Divider } from '@/components/ui/Divider';
@@ -11,6 +12,7 @@ import { SheetList } from '@/components/ui/SheetList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { CityPublic } from '@/store/api/generated';
 import { useSearchCitiesQuery } from '@/store/api/places';
+import { spacing } from '@/theme';
 import { joinAddressParts, MAX_PLACE_NAME_LENGTH } from '@/utils/places';
 
 interface Props extends SheetControlProps, PropsWithChildren {
@@ -45,10 +47,10 @@ function CityList({ onSelect, children }: Pick<Props, 'onSelect' | 'children'>):
         value={text}
         onChangeText={setText}
       />
-      {text === '' && children}
       <SheetList
         data={cities}
         keyExtractor={(city) => String(city.id)}
+        ListHeaderComponent={<View style={styles.header}>{text === '' && children}</View>}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           cities ? (
@@ -72,3 +74,7 @@ function CityList({ onSelect, children }: Pick<Props, 'onSelect' | 'children'>):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});

@@ -46,7 +46,7 @@ export function PlaceListControls({
         ...places.filter((place) => isLocal(place, focusedPlace)).slice(0, MAX_FRAMED_PLACE_COUNT),
       ]
     : [];
-  const isFirstLoad = !search.places && search.query.isFetching;
+  const isFirstLoad = !search.places && !search.query.error;
   const hasMap = !search.isOffline && !isCollapsed && (places.length > 0 || isFirstLoad);
 
   return (

@@ -19,7 +19,8 @@ import { PlaceRow } from './PlaceRow';
 import { PlaceSearchField } from './PlaceSearchField';
 import { PlaceSheet } from './PlaceSheet';
 import type { RedemptionGuide } from './redemptionGuides';
-import { getPlaceOrigin, type PlaceSearchOptions, usePlaceSearch } from './usePlaceSearch';
+import { getPlaceOrigin } from './searchOrigin';
+import { type PlaceSearchOptions, usePlaceSearch } from './usePlaceSearch';
 
 const MAX_BUTTON_NAME_LENGTH = 22;
 const LARGE_FONT_SCALE = 1.3;
@@ -59,6 +60,15 @@ export function PlacePicker({
     playTapHaptic();
     Keyboard.dismiss();
     setSelection(place);
+  }
+
+  function selectRow(place: PlacePublic, index: number): void {
+    selectPlace(place);
+    const list = listRef.current;
+    // The Choose button would cover either of the last two visible rows.
+    if (list && index >= list.computeVisibleIndices().endIndex - 1) {
+      void list.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+    }
   }
 
   function selectPin(place: PlacePublic): void {
@@ -134,7 +144,7 @@ export function PlacePicker({
               origin={search.origin}
               isSelected={place.id === selection?.id}
               summary={getGuide(place).summary}
-              onSelect={() => selectPlace(place)}
+              onSelect={() => selectRow(place, index)}
               onOpenDetails={placeSheet.open}
             />
           </ListCardItem>

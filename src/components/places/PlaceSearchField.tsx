@@ -13,7 +13,8 @@ import { MAX_PLACE_NAME_LENGTH } from '@/utils/places';
 
 import { CitySheet } from './CitySheet';
 import { LocationFailureNotice } from './LocationFailureNotice';
-import { getDeviceOrigin, type PlaceSearch } from './usePlaceSearch';
+import { getDeviceOrigin } from './searchOrigin';
+import type { PlaceSearch } from './usePlaceSearch';
 
 const ICON_SIZE = 20;
 
@@ -71,13 +72,15 @@ export function PlaceSearchField({ search }: { search: PlaceSearch }): ReactNode
         trailing={!search.isOffline && originButton}
       />
       <CitySheet title="Search where?" onSelect={search.setOrigin} {...citySheet.props}>
-        <Notice
-          icon="navigate-outline"
-          tint="tintGreen"
-          title={isLocating ? 'Finding you…' : 'Near me'}
-          subtitle="Uses your location to list the closest places first."
-          onPress={searchNearDevice}
-        />
+        {failure !== 'denied' && (
+          <Notice
+            icon="navigate-outline"
+            tint="tintGreen"
+            title={isLocating ? 'Finding you…' : 'Near me'}
+            subtitle="Uses your location to list the closest places first."
+            onPress={searchNearDevice}
+          />
+        )}
         {failure && <LocationFailureNotice failure={failure} purpose="search near you" />}
       </CitySheet>
     </>

@@ -3,22 +3,14 @@ import { useMemo, useState } from 'react';
 import type { QueryStatus } from '@/components/ui/QueryFallback';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { usePermittedPosition } from '@/hooks/usePermittedPosition';
-import type { Coordinates } from '@/services/location';
 import { isConnectionError } from '@/store/api/errors';
 import type { PlaceCategory, PlacePublic } from '@/store/api/generated';
 import { useListFavoritesQuery, useSearchPlacesQuery } from '@/store/api/places';
-import { roundCoordinates } from '@/utils/coordinates';
 import { rankPlaces } from '@/utils/placeRanking';
 
-// About 100 m, so that a request's URL does not hold the phone's exact position.
-const POSITION_DECIMAL_COUNT = 3;
+import { getPlaceOrigin, type SearchOrigin, useDefaultOrigin } from './searchOrigin';
 
 export type PlaceTab = 'results' | 'favorites';
-
-export interface SearchOrigin extends Coordinates {
-  name: string;
-}
 
 export interface PlaceSearchOptions {
   categories: PlaceCategory[];
@@ -42,31 +34,22 @@ export interface PlaceSearch {
   query: QueryStatus;
 }
 
-export function getDeviceOrigin(position: Coordinates): SearchOrigin {
-  return { name: 'Near me', ...roundCoordinates(position, POSITION_DECIMAL_COUNT) };
-}
-
-export function getPlaceOrigin({ city, name, lat, lon }: PlacePublic): SearchOrigin {
-  return { name: city || name, lat, lon };
-}
-
 export function usePlaceSearch({ categories, currentPlace }: PlaceSearchOptions): PlaceSearch {
   const [text, setText] = useState('');
   const [category, setCategory] = useState<PlaceCategory | null>(null);
   const [chosenOrigin, setChosenOrigin] = useState(currentPlace && getPlaceOrigin(currentPlace));
   const [chosenTab, setChosenTab] = useState<PlaceTab | null>(null);
-  const position = usePermittedPosition(chosenOrigin === null);
-  const origin = chosenOrigin ?? (position && getDeviceOrigin(position));
+  const isOnline = useIsOnline();
+  const defaultOrigin = useDefaultOrigin(chosenOrigin === null);
+  const origin = chosenOrigin ?? defaultOrigin.origin;
 
   const searchText = useDebouncedValue(text.trim());
-  const resultsQuery = useSearchPlacesQuery({
-    q: searchText,
-    category,
-    lat: origin?.lat,
-    lon: origin?.lon,
-  });
+  const resultsQuery = useSearchPlacesQuery(
+    { q: searchText, category, lat: origin?.lat, lon: origin?.lon },
+    { skip: isOnline && defaultOrigin.isLoading },
+  );
   const favoritesQuery = useListFavoritesQuery();
-  const isOffline = !useIsOnline() || isConnectionError(resultsQuery.error);
+  const isOffline = !isOnline || isConnectionError(resultsQuery.error);
   const tab = chosenTab ?? (isOffline ? 'favorites' : 'results');
 
   const results = resultsQuery.isError || isOffline ? undefined : resultsQuery.data?.items;

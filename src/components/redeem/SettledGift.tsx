@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getStatusBadge } from '@/components/drops/dropStatus';
 import { PlaceMap } from '@/components/maps/PlaceMap';
@@ -9,6 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/theme';
 import { formatDayAndTime } from '@/utils/dates';
 import { getCounterpartName } from '@/utils/recipients';
 
@@ -28,7 +30,7 @@ export function SettledGift({ gift }: { gift: Gift }): ReactNode {
     <Screen
       header={<Header overline={`From ${getCounterpartName(gift)}`} title={title} />}
       footer={
-        <>
+        <View style={styles.actions}>
           {hasWalletCredit && (
             <Button
               label="Withdraw"
@@ -37,11 +39,12 @@ export function SettledGift({ gift }: { gift: Gift }): ReactNode {
             />
           )}
           <Button
-            label="Say thank you"
+            label="Say thanks"
+            style={styles.mainAction}
             icon="heart-outline"
             onPress={() => navigation.navigate('Thread', { dropId: gift.id })}
           />
-        </>
+        </View>
       }
     >
       <Ticket
@@ -66,3 +69,8 @@ export function SettledGift({ gift }: { gift: Gift }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -37,7 +37,11 @@ export function Ticket({ gift, tint, caption, children }: Props): ReactNode {
           </Text>
           <Text variant="bodyStrong">{gift.place.name}</Text>
         </View>
-        <Stamp icon={category.icon} tint={category.tint} width={isCompact ? 50 : 60} />
+        <Stamp
+          icon={category.icon}
+          tint={category.tint === tint ? 'tintViolet' : category.tint}
+          width={isCompact ? 50 : 60}
+        />
       </View>
       <Divider />
       <View style={[styles.row, styles.stub]}>

@@ -14,7 +14,7 @@ import { RedeemCode } from './RedeemCode';
 import { formatExpiry, type Gift } from './gift';
 
 // Enough for a notch to cover the card's outline.
-const NOTCH_OVERHANG = 2.5;
+const NOTCH_OVERHANG = 2;
 
 interface Props {
   gift: Gift;

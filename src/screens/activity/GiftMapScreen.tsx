@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isSealed } from '@/components/drops/dropStatus';
-import { PinMap } from '@/components/maps/PinMap';
+import { MAX_MAP_HEIGHT, PinMap } from '@/components/maps/PinMap';
 import { GiftRow } from '@/components/redeem/GiftRow';
 import { NearbyPermissionPrompt } from '@/components/redeem/NearbyPermissionPrompt';
 import type { Gift } from '@/components/redeem/gift';
@@ -18,6 +18,7 @@ import { Header } from '@/components/ui/Header';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { usePermission } from '@/hooks/usePermission';
 import { usePermittedPosition } from '@/hooks/usePermittedPosition';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,7 +27,7 @@ import type { DropSummary } from '@/store/api/generated';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 
-const MAP_HEIGHT_RATIO = 0.38;
+const COMPACT_MAP_HEIGHT = 200;
 
 export function GiftMapScreen({ navigation }: ScreenProps<'GiftMap'>): ReactNode {
   const { gifts, query } = useUnredeemedGifts();
@@ -34,7 +35,7 @@ export function GiftMapScreen({ navigation }: ScreenProps<'GiftMap'>): ReactNode
   const position = usePermittedPosition(permission.status === 'granted');
   const [selectedId, setSelectedId] = useState<string>();
   const listRef = useRef<FlashListRef<Gift<DropSummary>>>(null);
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const mapHeight = useIsCompactScreen() ? COMPACT_MAP_HEIGHT : MAX_MAP_HEIGHT;
 
   if (!gifts?.length) {
     return (

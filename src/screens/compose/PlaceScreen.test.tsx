@@ -92,6 +92,14 @@ describe('search', () => {
     expect(await screen.findByText('Via Cesare Sersale 1 · 400 m')).toBeVisible();
   });
 
+  test('starts in the city of the phone’s time zone', async () => {
+    mockServer.setItems('GET /cities', [{ ...NAPLES, timeZone: 'UTC' }]);
+
+    await renderPlaceStep();
+
+    expect(getLastSearchParams()).toMatchObject({ lat: '40.8533', lon: '14.2633' });
+  });
+
   test('searches around the rounded position of the phone', async () => {
     await renderPlaceStep();
 
