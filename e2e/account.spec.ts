@@ -119,13 +119,13 @@ test('a second account on the same phone sees nothing of the first', async ({ op
   expect(storedData).not.toMatch(new RegExp(`${firstUser.id}|${firstUser.token}|Ottilie`));
 });
 
-test('a sender reports a Drop, then blocks and unblocks its recipient', async ({ openApp }) => {
+test('a sender reports, blocks and unblocks a recipient', async ({ openApp }) => {
   const sender = await createSender();
   const drop = await createOpenedDrop(sender, await createRecipient());
   const page = await openApp(sender, { path: `/d/${drop.id}` });
 
   await tapButton(page, /Report or block/);
-  await tapButton(page, /Report this Drop/);
+  await tapButton(page, /Report Maya/);
   await page.getByRole('radio', { name: 'Spam' }).click();
   await tapButton(page, 'Send report');
   await expectText(page, 'Report sent');

@@ -1,7 +1,8 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { createLockRecord, saveLockRecord } from '@/lock/lockStorage';
 
 import { createFakeServices } from './fakeServices';
-import { pressButton } from './renderApp';
 
 export const PIN = '0482';
 
@@ -13,6 +14,6 @@ export async function createServicesWithPin({ isBiometricsEnabled = false } = {}
 
 export async function enterPin(pin: string) {
   for (const digit of pin) {
-    await pressButton(digit);
+    await fireEvent.press(await screen.findByLabelText(digit));
   }
 }

@@ -161,7 +161,7 @@ test('safety', async ({ openApp }) => {
   await captureScreen(page, 'account/block');
   await tapButton(page, 'Not now');
   await tapButton(page, /Report or block/);
-  await tapButton(page, /Report this Drop/);
+  await tapButton(page, /Report Maya/);
   await page.getByRole('radio', { name: 'Spam' }).click();
   await captureScreen(page, 'account/report');
 

@@ -33,7 +33,8 @@ export function SafetySheet({ drop, replyId, isOpen, onClose }: Props): ReactNod
   const blockedPerson = blocksQuery.data?.pages
     .flatMap((page) => page.items)
     .find((person) => person.userId === counterpartId);
-  const reportTitle = replyId ? 'Report this reply' : 'Report this Drop';
+  const dropReportTitle = drop.role === 'sender' ? `Report ${name}` : 'Report this Drop';
+  const reportTitle = replyId ? 'Report this reply' : dropReportTitle;
 
   function handleReportSent(): void {
     reportSheet.close();

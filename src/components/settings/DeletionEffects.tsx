@@ -17,7 +17,7 @@ export function DeletionEffects({ unredeemedGiftCount }: Props): ReactNode {
           icon="arrow-undo-outline"
           tint="surface"
           title={`You give up ${formatCount(unredeemedGiftCount, 'unused gift')}`}
-          subtitle="The money goes back to whoever sent it."
+          subtitle="Senders get their money back."
         />
       )}
       <SettingsRow

@@ -33,7 +33,7 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactNode {
           icon="cloud-offline-outline"
           tint="tintOrange"
           title="Some work is only on this phone"
-          subtitle="Signing out now deletes the drafts and uploads that haven’t reached your account."
+          subtitle="Signing out now deletes the drafts, replies and uploads that haven’t reached your account."
         />
       )}
       <Text color="textSecondary">

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Postage } from '@/components/ui/Postage';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/session/ProfileContext';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 import { countCodePoints } from '@/utils/text';
 
 const MAX_SHORT_NAME_LENGTH = 14;
@@ -17,14 +17,15 @@ interface Props extends PropsWithChildren {
 
 /** An envelope signed with `name` and postmarked on the day that the user joined. */
 export function SignedEnvelope({ name, children }: Props): ReactNode {
+  const styles = useStyles();
   const { createdAt } = useProfile();
   const signature = name.trim();
 
   return (
     <Card variant="hero" tint="tintYellow" tiltDegrees={-0.8} hasTape style={styles.card}>
       <View style={styles.top}>
-        <Text variant="overline" style={styles.greeting}>
-          With love,
+        <Text variant="overline" style={styles.label}>
+          From
         </Text>
         <Postage icon="heart-outline" city="Pinpost" date={createdAt} />
       </View>
@@ -42,9 +43,9 @@ export function SignedEnvelope({ name, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   card: { paddingVertical: spacing.lg },
   top: { flexDirection: 'row', alignItems: 'flex-end' },
-  greeting: { flex: 1, marginRight: -spacing.lg },
+  label: { flex: 1 },
   shortSignature: { fontSize: 42, lineHeight: 52 },
-});
+}));

@@ -14,15 +14,17 @@ interface EmailCodeRequest {
 
 export function useEmailCodeRequest(): EmailCodeRequest {
   const [pendingEmail, setPendingEmail] = useState<string | null>(null);
-  const [sendEmailCode, { isLoading, error }] = useSendEmailCodeMutation();
+  const [sendEmailCode, { isLoading, isSuccess, originalArgs, error }] = useSendEmailCodeMutation();
 
   return {
     pendingEmail,
     isSending: isLoading,
     errorMessage: error ? getErrorMessage(error) : null,
     async requestCode(email) {
-      const result = await sendEmailCode({ emailCodeRequest: { email } });
-      setPendingEmail(result.error ? null : email);
+      // A second request could hit the rate limit and keep the user from entering the first code.
+      const hasCode = isSuccess && originalArgs?.emailCodeRequest.email === email;
+      const result = hasCode ? null : await sendEmailCode({ emailCodeRequest: { email } });
+      setPendingEmail(result?.error ? null : email);
     },
     clearPendingEmail: () => setPendingEmail(null),
   };

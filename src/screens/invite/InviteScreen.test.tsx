@@ -86,6 +86,12 @@ test('does not open a used link for the next account', async () => {
 });
 
 describe('profile setup', () => {
+  async function submitProfile(name: string, email: string) {
+    await fillField('Your name', name);
+    await fillField('Email (optional)', email);
+    await pressButton('Continue');
+  }
+
   beforeEach(() => {
     mockServer.setResponse('GET /me', buildProfile({ displayName: '' }));
     mockServer.setResponse('PATCH /me', buildProfile());
@@ -105,18 +111,24 @@ describe('profile setup', () => {
 
   test('refuses a malformed e-mail address', async () => {
     await renderApp();
-    await fillField('Your name', 'Maya');
-    await fillField('Email (optional)', 'maya@');
-    await pressButton('Continue');
+    await submitProfile('Maya', 'maya@');
 
     expect(await screen.findByText('That email address doesn’t look right.')).toBeVisible();
   });
 
+  test('returns to the code entry without requesting a second code', async () => {
+    await renderApp();
+    await submitProfile('Maya', 'maya@example.com');
+    await pressButton('Back');
+    await pressButton('Continue');
+
+    await screen.findByText('Check your inbox');
+    expect(mockServer.listRequests('POST /me/email/code')).toHaveLength(1);
+  });
+
   test('saves the name when the e-mail code is skipped', async () => {
     await renderApp();
-    await fillField('Your name', ' Maya ');
-    await fillField('Email (optional)', 'maya@example.com');
-    await pressButton('Continue');
+    await submitProfile(' Maya ', 'maya@example.com');
     await pressButton('Skip for now');
     await advanceTime(100);
 

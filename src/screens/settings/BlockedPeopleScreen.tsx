@@ -27,7 +27,7 @@ export function BlockedPeopleScreen(): ReactNode {
             icon="happy-outline"
             tint="tintGreen"
             title="Nobody’s blocked"
-            message="If someone bothers you, open their Drop and block them from its menu."
+            message="If someone bothers you, choose “Report or block” in the details of their Drop."
           />
         }
       />

@@ -44,7 +44,7 @@ export function VerifyEmailScreen({ route, navigation }: ScreenProps<'VerifyEmai
   }
   return (
     <Screen
-      header={<Header overline="Your email" title="Confirm an address" />}
+      header={<Header overline="Your profile" title="Confirm an email" />}
       footer={
         <Button label="Email me a code" isLoading={emailRequest.isSending} onPress={submitEmail} />
       }
