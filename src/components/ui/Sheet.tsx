@@ -109,11 +109,8 @@ export function Sheet({
       {layout === 'list' ? (
         content
       ) : (
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-        >
-          {content}
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={{ paddingBottom: insets.bottom + spacing.lg }}>{content}</View>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>

@@ -86,7 +86,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <WelcomeCollage />
       <View style={styles.introduction}>
         <Text role="heading" variant={isCompact ? 'title' : 'display'}>
-          {isInvited ? 'A Drop is waiting for you.' : 'Gifts that take them somewhere.'}
+          {isInvited ? 'A Drop is\nwaiting for you.' : 'Gifts that take them somewhere.'}
         </Text>
         <Text color="textSecondary">
           {isInvited
