@@ -1,7 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
-import { emptyApi } from './api/base';
-import { offlineCacheOptions } from './api/offlineCache';
+import { offlineCacheOptions, reduceApiState } from './api/offlineCache';
 import { persistSlice } from './persistence';
 import { draftsSlice } from './slices/drafts';
 import { lockSlice } from './slices/lock';
@@ -13,7 +12,7 @@ import { uploadsPersistOptions, uploadsSlice } from './slices/uploads';
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
 export function createRootReducer(accountKey: string) {
   return combineReducers({
-    api: persistSlice(`${accountKey}:api`, emptyApi.reducer, offlineCacheOptions),
+    api: persistSlice(`${accountKey}:api`, reduceApiState, offlineCacheOptions),
     drafts: persistSlice(`${accountKey}:drafts`, draftsSlice.reducer),
     lock: lockSlice.reducer,
     preferences: persistSlice(`${accountKey}:preferences`, preferencesSlice.reducer),
