@@ -57,7 +57,9 @@ test('a draft that is deleted offline leaves the server on reconnect', async ({ 
   expect(await listDraftTexts(sender)).toEqual([]);
 });
 
-test('an upload cut halfway resumes after a restart without resending stored bytes', async ({ openApp }) => {
+test('an upload cut halfway resumes after a restart without resending stored bytes', async ({
+  openApp,
+}) => {
   const video = readFileSync('e2e/library/video.mp4');
   const cutOffset = Math.floor(video.length / 2);
   const sender = await createSender();

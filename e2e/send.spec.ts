@@ -1,5 +1,12 @@
 import { expectText, fillField, tapButton, tapTab } from './support/actions';
-import { advanceServerClock, callApi, createDraft, createRecipient, createSender, type TestUser } from './support/api';
+import {
+  advanceServerClock,
+  callApi,
+  createDraft,
+  createRecipient,
+  createSender,
+  type TestUser,
+} from './support/api';
 import { waitForSheetsToClose } from './support/composer';
 import { expect, test } from './support/fixtures';
 import { decideIdentityCheck, fillIdentityForm, submitIdentityForm } from './support/identity';
@@ -17,7 +24,9 @@ async function listDrops(user: TestUser, role: string) {
   return (await callApi(user, 'GET', `/drops?role=${role}`)).items;
 }
 
-test('acceptance check 4: sending 25.00 of 100.00 leaves 75.00 and lists the Drop as sent', async ({ openApp }) => {
+test('acceptance check 4: sending 25.00 of 100.00 leaves 75.00 and lists the Drop as sent', async ({
+  openApp,
+}) => {
   const sender = await createSender();
   await createDraft(sender);
   const page = await openApp(sender);
@@ -29,7 +38,9 @@ test('acceptance check 4: sending 25.00 of 100.00 leaves 75.00 and lists the Dro
   await expectText(page, '$75.00');
 });
 
-test('acceptance check 10: an unverified user who sends 80.00 is led through Identity check', async ({ openApp }) => {
+test('acceptance check 10: an unverified user who sends 80.00 is led through Identity check', async ({
+  openApp,
+}) => {
   const sender = await createSender({ kycStatus: 'none' });
   await createDraft(sender, { amountCents: 8000 });
   const page = await openApp(sender);
@@ -101,7 +112,9 @@ test('offline, Send shows "No connection" until the connection returns', async (
   await expect(sendButton).toBeEnabled();
 });
 
-test('a scheduled Drop is paid at Send and reaches its recipient on the day', async ({ openApp }) => {
+test('a scheduled Drop is paid at Send and reaches its recipient on the day', async ({
+  openApp,
+}) => {
   const sender = await createSender();
   const recipient = await createRecipient();
   const draft = await createDraft(sender, { recipientPhone: recipient.phone });
@@ -121,7 +134,11 @@ test('a scheduled Drop is paid at Send and reaches its recipient on the day', as
   await sendReviewedDrop(page);
 
   const [drop] = await listDrops(sender, 'sender');
-  expect(drop).toMatchObject({ status: 'scheduled', deliverAt: `${date}T00:30:00Z`, deliverTimeZone: 'Asia/Tokyo' });
+  expect(drop).toMatchObject({
+    status: 'scheduled',
+    deliverAt: `${date}T00:30:00Z`,
+    deliverTimeZone: 'Asia/Tokyo',
+  });
   expect(await listHoldAmounts(sender)).toEqual([-2500]);
   expect(await listDrops(recipient, 'recipient')).toEqual([]);
 

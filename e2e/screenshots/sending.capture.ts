@@ -1,7 +1,20 @@
 import { expectText, fillField, tapButton } from '../support/actions';
-import { callApi, CHARITY_ID, createDraft, createSender, JAZZ_CLUB_ID, type TestUser } from '../support/api';
+import {
+  callApi,
+  CHARITY_ID,
+  createDraft,
+  createSender,
+  JAZZ_CLUB_ID,
+  type TestUser,
+} from '../support/api';
 import { buildPage, buildTextBlock, createMediaBlock } from '../support/cards';
-import { addText, addVideo, closeSheet, openDraft, waitForSheetsToClose } from '../support/composer';
+import {
+  addText,
+  addVideo,
+  closeSheet,
+  openDraft,
+  waitForSheetsToClose,
+} from '../support/composer';
 import { test } from '../support/fixtures';
 import { fillDeliveryTime, openReview, SEND_URL } from '../support/review';
 import { captureScreen } from '../support/screenshots';
@@ -24,7 +37,10 @@ function getNextSpringTransition() {
     const weekday = new Date(Date.UTC(candidateYear, 2, 31)).getUTCDay();
     return new Date(Date.UTC(candidateYear, 2, 31 - weekday));
   });
-  return days.find((day) => day > new Date()).toISOString().slice(0, 10);
+  return days
+    .find((day) => day > new Date())
+    .toISOString()
+    .slice(0, 10);
 }
 
 test('review and confirmation', async ({ openApp }) => {
@@ -64,7 +80,7 @@ test('scheduling', async ({ openApp }) => {
       buildPage([buildTextBlock('Enjoy every bite!', 'handwriting')], 'green'),
     ],
   });
-  const page = await openApp(sender, { reducedMotion: 'reduce' });
+  const page = await openApp(sender);
   await openReview(page);
   await captureScreen(page, 'sending/review-prompts');
   await tapButton(page, /^Change delivery/);
@@ -83,6 +99,7 @@ test('scheduling', async ({ openApp }) => {
   await captureScreen(page, 'sending/review-scheduled');
   await tapButton(page, 'Schedule $500.00');
   await expectText(page, 'Sealed and stamped');
+  await page.waitForTimeout(SEND_ANIMATION_MS);
   await captureScreen(page, 'sending/confirmation-scheduled');
 });
 
@@ -106,8 +123,17 @@ test('a shortfall and uploads', async ({ openApp }) => {
 test('drafts', async ({ openApp }) => {
   const sender = await createSender();
   await createDraft(sender, { recipientName: 'نور الهدى', placeId: CHARITY_ID });
-  await createDraft(sender, { recipientName: null, recipientPhone: null, placeId: null, amountCents: null });
-  const draft = await createDraft(sender, { recipientName: LONG_NAME, amountCents: 50_000, placeId: JAZZ_CLUB_ID });
+  await createDraft(sender, {
+    recipientName: null,
+    recipientPhone: null,
+    placeId: null,
+    amountCents: null,
+  });
+  const draft = await createDraft(sender, {
+    recipientName: LONG_NAME,
+    amountCents: 50_000,
+    placeId: JAZZ_CLUB_ID,
+  });
   const page = await openApp(sender);
   await tapButton(page, /^Delete draft: For Maya/);
   await captureScreen(page, 'sending/draft-deletion');
@@ -121,6 +147,7 @@ test('drafts', async ({ openApp }) => {
   await captureScreen(page, 'sending/review-conflict');
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
+  await page.getByRole('button', { name: /^For نور/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sending/drafts');
 });
 

@@ -15,9 +15,14 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Appends a left-to-right mark to Hebrew or Arabic, so that a number after it is not reordered. */
+function terminateRightToLeftText(text: string): string {
+  return /[\u0590-\u08ff]/.test(text) ? `${text}\u200e` : text;
+}
+
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? terminateRightToLeftText(part) : [])).join(' · ');
 }
 
 /** Returns `text` in lower case and without accents, for comparison with a search query. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { OUTLINE_WIDTH, useTheme } from '@/theme';
+import { lightColors, OUTLINE_WIDTH, useTheme } from '@/theme';
 
 export const SKY_SIZE = { width: 350, height: 320 };
 
@@ -17,10 +17,10 @@ export function Sky(): ReactNode {
     <Svg {...SKY_SIZE}>
       <G stroke={colors.outline} strokeWidth={OUTLINE_WIDTH} strokeLinejoin="round">
         <Circle cx={175} cy={165} r={138} fill={colors.tintBlue} />
-        <Circle cx={84} cy={78} r={28} fill={colors.tintOrange} />
+        <Circle cx={84} cy={78} r={28} fill={lightColors.tintOrange} />
         <Path d={CLOUD_PATH} transform="translate(14 84)" fill={colors.surface} />
         <Path d={CLOUD_PATH} transform="translate(246 222)" fill={colors.surface} />
-        <Path d={SPARKLE_PATH} transform="translate(166 16)" fill={colors.tintViolet} />
+        <Path d={SPARKLE_PATH} transform="translate(226 16)" fill={colors.tintViolet} />
         <Path d={SPARKLE_PATH} transform="translate(72 184)" fill={colors.accent} />
         <Path d={SPARKLE_PATH} transform="translate(206 266)" fill={colors.tintViolet} />
         <Path

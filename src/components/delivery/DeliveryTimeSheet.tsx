@@ -39,8 +39,8 @@ interface FormProps {
   placeTimeZone: string | undefined;
   /** Does not close the sheet. */
   onConfirm: (delivery: RescheduleRequest) => void;
-  /** Adds a "Deliver now" button. */
-  onDeliverNow?: () => void;
+  /** Adds a button that removes the current delivery time. */
+  onClear?: () => void;
   isLoading?: boolean;
   /** The error of the request that `onConfirm` made. */
   error?: unknown;
@@ -62,7 +62,7 @@ function DeliveryTimeForm({
   delivery,
   placeTimeZone,
   onConfirm,
-  onDeliverNow,
+  onClear,
   isLoading,
   error,
 }: FormProps): ReactNode {
@@ -132,7 +132,9 @@ function DeliveryTimeForm({
         isLoading={isLoading}
         onPress={confirmTime}
       />
-      {onDeliverNow && <Button label="Deliver now" variant="outline" onPress={onDeliverNow} />}
+      {onClear && delivery.deliverAt !== null && (
+        <Button label="Deliver now instead" variant="outline" onPress={onClear} />
+      )}
       <TimeZoneSheet
         {...timeZoneSheet.props}
         selectedTimeZone={timeZone}

@@ -3,7 +3,6 @@ import { type ReactNode, useCallback, useState } from 'react';
 
 import { CATEGORIES } from '@/components/places/categories';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
-import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
@@ -88,14 +87,14 @@ function DraftRow({ draft, onDelete }: RowProps): ReactNode {
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} tint={tint} tiltDegrees={-3} />}
+      leading={<IconTile icon={copyReason ? 'copy-outline' : icon} tint={tint} tiltDegrees={-3} />}
       title={title}
       subtitle={joinDetails(
+        copyReason && 'Copy',
         place?.name ?? 'No place yet',
         formatCount(pages.length, 'page'),
         formatAge(updatedAt),
       )}
-      trailing={copyReason && <Badge label="Copy" tint="tintYellow" />}
       action={
         <IconButton
           icon="trash-outline"

@@ -124,7 +124,7 @@ export function GiftDetails({ draft, wallet }: Props): ReactNode {
         delivery={draft}
         placeTimeZone={draft.place?.timeZone}
         onConfirm={setDelivery}
-        onDeliverNow={() => setDelivery({ deliverAt: null, deliverTimeZone: null })}
+        onClear={() => setDelivery({ deliverAt: null, deliverTimeZone: null })}
       />
     </>
   );

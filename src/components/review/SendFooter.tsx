@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorCode, isRetryableError } from '@/store/api/errors';
+import { serializeDraft } from '@/store/drafts/conversion';
 import { DraftChangedError, sendDraft } from '@/store/drafts/thunks';
 import { useAppDispatch } from '@/store/hooks';
 import type { Draft } from '@/store/slices/drafts';
@@ -20,8 +21,12 @@ interface Props {
   status: SendStatus;
 }
 
+function isConflictError(error: unknown): boolean {
+  return error instanceof DraftChangedError || getErrorCode(error) === 'revision_conflict';
+}
+
 function getSendErrorMessage(error: unknown): string {
-  if (error instanceof DraftChangedError) {
+  if (isConflictError(error)) {
     return getMessageForCode('revision_conflict');
   }
   switch (getErrorCode(error)) {
@@ -48,8 +53,11 @@ function getSendLabel({ amountCents, deliverAt, copyReason }: Draft): string {
 export function SendFooter({ draft, status }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<ScreenProps<'Review'>['navigation']>();
+  const json = serializeDraft(draft);
+  const [submittedJson, setSubmittedJson] = useState<string>();
 
   const sending = useExclusiveAction(async () => {
+    setSubmittedJson(json);
     try {
       const drop = await dispatch(sendDraft(draft));
       navigation.popTo('Tabs', { screen: 'Activity', params: { role: 'sender' } });
@@ -67,7 +75,10 @@ export function SendFooter({ draft, status }: Props): ReactNode {
     }
   });
   const isBlocked = status.type === 'blocked';
-  const canRetry = !isBlocked && isRetryableError(sending.error);
+  // An edit outdates an error, except the one that reports another device's edit.
+  const isErrorCurrent = json === submittedJson || isConflictError(sending.error);
+  const visibleError = isErrorCurrent && !isBlocked ? sending.error : undefined;
+  const canRetry = isRetryableError(visibleError);
 
   // An unanswered Send may have taken its hold already, which would look like a shortfall.
   if (status.type === 'needs_funds' && !canRetry && !sending.isRunning) {
@@ -86,8 +97,8 @@ export function SendFooter({ draft, status }: Props): ReactNode {
 
   return (
     <>
-      {sending.error && !isBlocked ? (
-        <ErrorText message={getSendErrorMessage(sending.error)} align="center" />
+      {visibleError ? (
+        <ErrorText message={getSendErrorMessage(visibleError)} align="center" />
       ) : (
         <StatusText
           message={sending.isRunning ? 'Sealing your card…' : status.message}

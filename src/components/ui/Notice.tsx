@@ -28,5 +28,5 @@ export function Notice({ icon, tint = 'tintYellow', ...rowProps }: Props): React
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, paddingHorizontal: 14 },
+  card: { paddingTop: 0, paddingBottom: 0, paddingLeft: 14, paddingRight: 14 },
 });

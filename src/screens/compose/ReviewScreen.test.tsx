@@ -83,6 +83,17 @@ test('a failed upload disables Send until Retry succeeds', async () => {
   expect(getSendButton()).toBeEnabled();
 });
 
+test('the server’s refusal is shown until the draft is edited', async () => {
+  mockServer.setError('POST /drops/:id/send', 422, 'self_recipient');
+  const { draftId, dispatch } = await renderReview();
+  await pressButton('Send $25.00');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That’s you/);
+
+  const recipient = { name: null, phone: null, email: 'maya@example.com' };
+  await act(() => dispatch(updateDraft(draftId, { recipient })));
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a skipped delivery time moves forward, in the place’s zone', async () => {
   await renderReview();
   await pressButton(/^Change delivery/);

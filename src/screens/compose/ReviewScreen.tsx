@@ -12,6 +12,7 @@ import { SendFooter } from '@/components/review/SendFooter';
 import { UploadNotice } from '@/components/review/UploadNotice';
 import { getSendStatus } from '@/components/review/sendStatus';
 import { Screen } from '@/components/ui/Screen';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
 import type { ScreenProps } from '@/navigation/types';
@@ -24,6 +25,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   const { draftId } = route.params;
   const draft = useAppSelector((state) => selectDraft(state, draftId));
   const allUnfinishedUploads = useAppSelector(selectUnfinishedUploads);
+  const isCompact = useIsCompactScreen();
   const isOnline = useIsOnline();
   const { data: wallet, refetch: refetchWallet } = useGetWalletQuery();
   useRefetchOnScreenFocus(refetchWallet);
@@ -41,7 +43,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
 
   return (
     <Screen
-      header={<StepHeader step="Review" title="Ready to send?" />}
+      header={<StepHeader step="Review" title={isCompact ? 'All set?' : 'Ready to send?'} />}
       footer={<SendFooter draft={draft} status={status} />}
     >
       <CopyNotice draft={draft} />

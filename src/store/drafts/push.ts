@@ -13,7 +13,7 @@ import type { AppThunk } from '@/store/types';
 import { listMediaIds } from '@/store/uploads/selectors';
 
 import { serializeDraft } from './conversion';
-import { selectSyncRecord } from './selectors';
+import { selectHasUnsavedChanges, selectSyncRecord } from './selectors';
 
 /** Returns whether `error` is the server's verdict on one draft, and no outage or session fault. */
 function isDraftRejection(error: unknown): boolean {
@@ -97,7 +97,9 @@ export function pushDraft(draftId: string): AppThunk<Promise<void>> {
 export function pushDrafts(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     for (const draft of selectEditedDrafts(getState())) {
-      await dispatch(pushDraft(draft.id)).catch(ignoreDraftRejection);
+      if (selectHasUnsavedChanges(getState(), draft)) {
+        await dispatch(pushDraft(draft.id)).catch(ignoreDraftRejection);
+      }
     }
     for (const [draftId, { dropId }] of Object.entries(selectSyncRecords(getState()))) {
       if (!selectDraft(getState(), draftId)) {

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
   createSyncRecord,
   type Draft,
@@ -11,13 +13,16 @@ import { selectUnfinishedUploads } from '@/store/uploads/selectors';
 
 import { serializeDraft } from './conversion';
 
+// Subscribed selectors run after every action, such as each keystroke.
+const getDraftJson = weakMapMemoize((draft: Draft) => serializeDraft(draft));
+
 export function selectSyncRecord(state: RootState, draftId: string): SyncRecord {
   return selectSyncRecords(state)[draftId] ?? createSyncRecord(draftId);
 }
 
 export function selectHasUnsavedChanges(state: RootState, draft: Draft): boolean {
   const { savedJson, pendingJson } = selectSyncRecord(state, draft.id);
-  return pendingJson !== null || savedJson !== serializeDraft(draft);
+  return pendingJson !== null || savedJson !== getDraftJson(draft);
 }
 
 /** Returns whether a draft's edit, a reply or a file exists only on this phone. */
