@@ -17,10 +17,9 @@ interface Props extends Pick<ListRowProps, 'trailing' | 'action'> {
 export function BirthdayRow({ upcoming, gifts, ...rowProps }: Props): ReactNode {
   const { birthday, date } = upcoming;
   const name = getRecipientName(upcoming);
-  const subtitle = joinDetails(
-    formatCountdown(date),
-    gifts.isScheduled(upcoming) ? 'Drop scheduled' : formatNewAge(birthday, date),
-  );
+  const drop = gifts.findDrop(upcoming);
+  const dropStatus = drop && (drop.status === 'scheduled' ? 'Drop scheduled' : 'Drop sent');
+  const subtitle = joinDetails(formatCountdown(date), dropStatus ?? formatNewAge(birthday, date));
 
   return (
     <ListRow

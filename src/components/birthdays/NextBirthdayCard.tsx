@@ -13,16 +13,16 @@ interface Props {
   gifts: BirthdayGifts;
 }
 
-/** Suggests the first of `birthdays` that has no scheduled Drop. */
+/** Suggests the first of `birthdays` that has no Drop yet. */
 export function NextBirthdayCard({ birthdays, gifts }: Props): ReactNode {
-  const upcoming = birthdays.find((birthday) => !gifts.isScheduled(birthday));
+  const upcoming = birthdays.find((birthday) => !gifts.findDrop(birthday));
   if (!upcoming) {
     return (
       <IntroCard
         icon="checkmark-done-outline"
         tint="tintGreen"
         title="All wrapped up"
-        message="Every birthday here has its Drop scheduled."
+        message="Every birthday here has its Drop."
       />
     );
   }
@@ -30,8 +30,11 @@ export function NextBirthdayCard({ birthdays, gifts }: Props): ReactNode {
   const name = getRecipientShortName(upcoming);
   const text =
     countDaysUntil(upcoming.date) === 0
-      ? { title: `It’s ${name}’s day!`, message: 'Send a Drop now and it arrives right away.' }
-      : { title: `Up next: ${name}`, message: 'Make the card now. It arrives on the morning.' };
+      ? { title: `It’s ${name}’s day!`, message: 'Your Drop arrives right away.' }
+      : {
+          title: `Up next: ${name}`,
+          message: 'Make the card now, and we’ll deliver it on the morning.',
+        };
 
   return (
     <IntroCard icon="balloon-outline" tint="tintOrange" {...text}>

@@ -13,8 +13,9 @@ import { getDropRecipient } from '@/utils/recipients';
 import { buildBirthdayDraft, isGiftForBirthday, type UpcomingBirthday } from './upcomingBirthdays';
 
 export interface BirthdayGifts {
-  isScheduled: (upcoming: UpcomingBirthday) => boolean;
-  /** Opens the birthday's scheduled Drop or its draft, or else starts a draft. */
+  /** Returns the Drop that is scheduled for the birthday or was delivered on it. */
+  findDrop: (upcoming: UpcomingBirthday) => DropSummary | undefined;
+  /** Opens the birthday's Drop or its draft, or else starts a draft. */
   openGift: (upcoming: UpcomingBirthday) => void;
 }
 
@@ -23,15 +24,18 @@ export function useBirthdayGifts(editor: ContactEditor): BirthdayGifts {
   const navigation = useNavigation();
   const startDraft = useStartDraft();
   const drafts = useAppSelector(selectEditedDrafts);
-  const { data: scheduled } = useListDropPagesInfiniteQuery({
+  const { data: latestDrops } = useListDropPagesInfiniteQuery({
     role: 'sender',
-    status: ['scheduled'],
+    status: ['scheduled', 'sent', 'opened', 'redeemed'],
     limit: 100,
   });
 
-  function findScheduledDrop(upcoming: UpcomingBirthday): DropSummary | undefined {
-    return scheduled?.pages[0]?.items.find((drop) =>
-      isGiftForBirthday(upcoming, getDropRecipient(drop), drop),
+  function findDrop(upcoming: UpcomingBirthday): DropSummary | undefined {
+    return latestDrops?.pages[0]?.items.find((drop) =>
+      isGiftForBirthday(upcoming, getDropRecipient(drop), {
+        deliverAt: drop.sentAt ?? drop.deliverAt,
+        deliverTimeZone: drop.deliverTimeZone,
+      }),
     );
   }
 
@@ -47,7 +51,7 @@ export function useBirthdayGifts(editor: ContactEditor): BirthdayGifts {
   }
 
   function openGift(upcoming: UpcomingBirthday): void {
-    const drop = findScheduledDrop(upcoming);
+    const drop = findDrop(upcoming);
     const draft = drafts.find((item) => isGiftForBirthday(upcoming, item.recipient, item));
     if (drop) {
       navigation.navigate('DropDetail', { dropId: drop.id });
@@ -58,5 +62,5 @@ export function useBirthdayGifts(editor: ContactEditor): BirthdayGifts {
     }
   }
 
-  return { isScheduled: (upcoming) => findScheduledDrop(upcoming) !== undefined, openGift };
+  return { findDrop, openGift };
 }

@@ -112,13 +112,16 @@ function ContactForm({ edit, onClose, onRemove }: FormProps): ReactNode {
         control={control}
         name="email"
         label="Email"
+        hint="A Drop needs their phone or their email."
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
       />
       <RequestError error={error} />
       <Button label="Save" isLoading={isLoading} onPress={submitContact} />
-      {edit.contact && <Button label="Remove contact" variant="danger" onPress={onRemove} />}
+      {edit.contact && !edit.requiredDetail && (
+        <Button label="Remove contact" variant="danger" onPress={onRemove} />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
 
 interface Props {
   query: string;
@@ -11,7 +12,11 @@ interface Props {
 /** Tells the user what to type while the Recipient step has nobody to suggest. */
 export function RecipientPrompt({ query, isLoading }: Props): ReactNode {
   if (isLoading) {
-    return <RowsSkeleton rowCount={5} />;
+    return (
+      <Section title="Contacts">
+        <RowsSkeleton rowCount={5} />
+      </Section>
+    );
   }
   if (query.trim() === '') {
     return (
@@ -32,7 +37,7 @@ export function RecipientPrompt({ query, isLoading }: Props): ReactNode {
     <EmptyState
       icon="search-outline"
       title="No one by that name"
-      message="Type their phone number or email instead."
+      message="Try their phone number or email."
     />
   );
 }

@@ -25,7 +25,7 @@ export function BirthdaysSection({ birthdays }: { birthdays: UpcomingBirthday[] 
             upcoming={upcoming}
             gifts={gifts}
             trailing={
-              gifts.isScheduled(upcoming) ? (
+              gifts.findDrop(upcoming) ? (
                 <Icon name="checkmark-circle" color="success" />
               ) : (
                 <Icon name="gift-outline" />

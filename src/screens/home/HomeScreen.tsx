@@ -29,16 +29,12 @@ export function HomeScreen(): ReactNode {
   const nextBirthdays = birthdays.slice(0, MAX_BIRTHDAY_COUNT).filter(({ date }) => isSoon(date));
 
   return (
-    <Screen
-      backdrop={<View style={styles.disc} />}
-      header={
-        <Header
-          variant="root"
-          overline={joinDetails('Pinpost', getFirstName(displayName))}
-          title="Make someone’s day"
-        />
-      }
-    >
+    <Screen backdrop={<View style={styles.disc} />}>
+      <Header
+        variant="root"
+        overline={joinDetails('Pinpost', getFirstName(displayName))}
+        title="Make someone’s day"
+      />
       <IntroCard
         icon="gift-outline"
         tint="tintYellow"

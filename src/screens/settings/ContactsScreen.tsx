@@ -47,7 +47,7 @@ export function ContactsScreen(): ReactNode {
       <EmptyState
         icon="people-outline"
         title="Keep your people close"
-        message="Saved contacts follow you to any phone, and bring their birthdays along."
+        message="Saved contacts follow you to any phone, birthdays and all."
         action={
           <>
             <Button label="Import from your phone" onPress={importSheet.open} />
@@ -63,7 +63,7 @@ export function ContactsScreen(): ReactNode {
       layout="list"
       header={
         <Header
-          overline="Saved to your account"
+          overline="Your account"
           title="Contacts"
           trailing={
             <IconButton icon="add" label="New contact" tint="surface" onPress={addContact} />

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+
+import { addDraft, createDraft, selectDraft } from '@/store/slices/drafts';
+import { buildContact, buildPerson, buildRecentRecipient } from '@test/factories/contacts';
+import { createFakeServices } from '@test/fakeServices';
+import { mockServer } from '@test/mockServer';
+import { fillField, pressButton, renderScreen } from '@test/renderApp';
+
+const ADDRESS_LABEL = 'Name, phone or email';
+const MAYA = { name: 'Maya Rossi', phone: '+12025550142', email: null };
+const CHLOE = buildPerson('Chloé Martin', '(202) 555-0134', 'chloe@example.com');
+
+async function renderStep({ permission = 'granted', isLimited = false, people = [CHLOE] } = {}) {
+  const services = createFakeServices();
+  services.contacts.getPermission.mockResolvedValue(permission);
+  services.contacts.readAddressBook.mockResolvedValue({ people, isLimited });
+  const draft = createDraft();
+  const options = { services, actions: [addDraft(draft)] };
+  const { getStore } = await renderScreen('Recipient', { draftId: draft.id }, options);
+
+  async function waitForRecipient() {
+    await screen.findByText('Where to?');
+    return selectDraft(getStore().getState(), draft.id).recipient;
+  }
+
+  return { services, waitForRecipient };
+}
+
+test('saves a typed number with its name', async () => {
+  const { waitForRecipient } = await renderStep();
+
+  await fillField(ADDRESS_LABEL, '(202) 555-0142');
+  await fillField('Their name (optional)', ' Maya Rossi ');
+  await pressButton('Continue');
+
+  expect(await waitForRecipient()).toEqual(MAYA);
+});
+
+test('names a typed address after the contact who has it', async () => {
+  const { waitForRecipient } = await renderStep();
+  await screen.findByText('Chloé Martin');
+
+  await fillField(ADDRESS_LABEL, 'Chloe@Example.com');
+  await pressButton('Continue');
+
+  expect((await waitForRecipient()).name).toBe('Chloé Martin');
+});
+
+test('refuses the number of the user', async () => {
+  await renderStep();
+
+  await fillField(ADDRESS_LABEL, '202 555 0101');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/That’s you/);
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('explains an incomplete number', async () => {
+  await renderStep();
+
+  await fillField(ADDRESS_LABEL, '555-0199');
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/phone number doesn’t look right/);
+});
+
+test('chooses a recent recipient', async () => {
+  mockServer.setItems('GET /contacts/recent', [buildRecentRecipient()]);
+  const { waitForRecipient } = await renderStep();
+
+  await pressButton('Recent: Maya Rossi');
+
+  expect(await waitForRecipient()).toEqual(MAYA);
+});
+
+test('offers a choice among the addresses of a contact', async () => {
+  const { waitForRecipient } = await renderStep();
+
+  await pressButton('Chloé Martin, 1 number · 1 email');
+  await pressButton(/chloe@example.com/);
+
+  expect(await waitForRecipient()).toMatchObject({ phone: null, email: 'chloe@example.com' });
+});
+
+test('shows a saved contact and its entry on the device as one row', async () => {
+  mockServer.setItems('GET /contacts', [buildContact({ birthday: { month: 3, day: 12 } })]);
+  await renderStep({ people: [CHLOE, buildPerson('Asha Patel', '202-555-0118')] });
+  await screen.findByText('Chloé Martin');
+  await screen.findByText('Birthday Fri');
+
+  expect(screen.getAllByText('Asha Patel')).toHaveLength(1);
+});
+
+test('requests the permission only on a tap', async () => {
+  const { services } = await renderStep({ permission: 'undetermined' });
+  await screen.findByText('Pick from your contacts');
+  expect(services.contacts.requestPermission).not.toHaveBeenCalled();
+
+  await pressButton(/Pick from your contacts/);
+
+  expect(await screen.findByText('Chloé Martin')).toBeVisible();
+});
+
+test('links to Settings when the permission is denied', async () => {
+  const { services } = await renderStep({ permission: 'denied' });
+
+  await pressButton(/Contacts are off/);
+
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('lists the contacts that the user adds to limited access', async () => {
+  const { services } = await renderStep({ isLimited: true, people: [] });
+  await screen.findByText('Share more contacts');
+  services.contacts.readAddressBook.mockResolvedValue({ people: [CHLOE], isLimited: true });
+
+  await pressButton(/Share more contacts/);
+
+  expect(await screen.findByText('Chloé Martin')).toBeVisible();
+});
