@@ -30,7 +30,12 @@ export function ListCardItem({ index, itemCount, children }: ItemProps): ReactNo
   const styles = useStyles();
   return (
     <View
-      style={[styles.item, index === 0 && styles.first, index === itemCount - 1 && styles.last]}
+      style={[
+        styles.item,
+        styles.overlap,
+        index === 0 && styles.first,
+        index === itemCount - 1 && styles.last,
+      ]}
     >
       {index > 0 && <Divider />}
       {children}
@@ -46,6 +51,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  // FlashList rounds row positions, which would leave a seam in the card.
+  overlap: { marginBottom: -1, paddingBottom: 1 },
   first: {
     borderTopWidth: OUTLINE_WIDTH,
     borderTopLeftRadius: radii.card,
