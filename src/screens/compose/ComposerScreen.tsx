@@ -10,6 +10,7 @@ import { PageOptions } from '@/components/composer/PageOptions';
 import { PageStrip } from '@/components/composer/PageStrip';
 import { SelectionToolbar } from '@/components/composer/SelectionToolbar';
 import { TemplatePicker } from '@/components/composer/TemplatePicker';
+import { UndoBar } from '@/components/composer/UndoBar';
 import { useCardEditor } from '@/components/composer/useCardEditor';
 import { useSaveStatus } from '@/components/composer/useSaveStatus';
 import { Button } from '@/components/ui/Button';
@@ -120,6 +121,9 @@ function Composer({ draft, onPreview }: { draft: Draft; onPreview: () => void })
         </EditablePage>
         <PageOptions editor={editor} />
         <PageStrip editor={editor} onUseTemplate={templateSheet.open} />
+        {editor.lastRemoval && (
+          <UndoBar removal={editor.lastRemoval} onDismiss={editor.clearLastRemoval} />
+        )}
       </View>
       <TemplatePicker {...templateSheet.props} draft={draft} editor={editor} />
       {blockEdit && (

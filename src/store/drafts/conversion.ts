@@ -33,6 +33,8 @@ export function serializeDraft(content: DraftContent, omittedMediaIds: string[] 
 }
 
 export function convertDropToDraft(drop: DropDetail, draftId: string): Draft {
+  // The API accepts a draft without pages, but the composer needs one.
+  const pages = drop.pages.length > 0 ? drop.pages : [{ id: drop.id, blocks: [] }];
   return {
     id: draftId,
     updatedAt: Date.parse(drop.updatedAt),
@@ -45,7 +47,7 @@ export function convertDropToDraft(drop: DropDetail, draftId: string): Draft {
     deliverAt: drop.deliverAt,
     deliverTimeZone: drop.deliverTimeZone,
     templateId: drop.templateId,
-    pages: drop.pages.map((page) => ({
+    pages: pages.map((page) => ({
       ...page,
       blocks: page.blocks.map((block) => ({ ...block, id: block.id ?? randomUUID() })),
     })),
