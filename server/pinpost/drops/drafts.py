@@ -41,9 +41,16 @@ async def save_draft(context: Context, sender_id: UUID, drop_id: UUID, update: D
 async def delete_draft(context: Context, sender_id: UUID, drop_id: UUID) -> None:
     drop = await lock_drop(context, sender_id, drop_id, DropRole.SENDER)
     require_status(drop, DropStatus.DRAFT)
-    media_ids = [media.id for media in drop.media]
+    await erase_card(context, drop)
     await context.session.delete(drop)
-    await delete_unreferenced_media(context, sender_id, media_ids)
+
+
+async def erase_card(context: Context, drop: Drop) -> None:
+    """Delete the pages of `drop`, and its media that nothing else uses."""
+    media_ids = [media.id for media in drop.media]
+    drop.pages = []
+    drop.media = []
+    await delete_unreferenced_media(context, drop.sender_id, media_ids)
 
 
 def require_revision(drop: Drop, expected_revision: int) -> None:

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from pinpost.drops.drafts import erase_card
 from pinpost.drops.errors import InvalidDropStatusError
 from pinpost.drops.events import publish_change_to_participants, publish_change_to_recipient
 from pinpost.drops.models import Drop, DropStatus
@@ -47,6 +48,9 @@ async def cancel_drop(context: Context, sender_id: UUID, drop_id: UUID) -> Drop:
     change_status(drop, DropStatus.CANCELLED)
     if has_hold:
         await _refund_sender(context, drop)
+    else:
+        # A cancelled draft cannot be deleted, so its media would otherwise be stored forever.
+        await erase_card(context, drop)
     return drop
 
 

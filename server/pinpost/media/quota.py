@@ -28,12 +28,11 @@ async def check_upload_size(context: Context, owner_id: UUID, upload: UploadCrea
 
 
 async def _sum_unsent_bytes(context: Context, owner_id: UUID) -> int:
-    is_sent = Drop.sent_at.is_not(None) | (Drop.status == DropStatus.SCHEDULED)
     total_bytes = await context.session.scalar(
         select(func.sum(Media.bytes)).where(
             Media.owner_id == owner_id,
             Media.upload_state != UploadState.FAILED,
-            ~build_reference_filter(is_sent),
+            ~build_reference_filter(Drop.status != DropStatus.DRAFT),
         )
     )
     return total_bytes or 0

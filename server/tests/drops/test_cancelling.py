@@ -4,6 +4,7 @@ from tests.support.clients import read_error, read_json
 from tests.support.drop_actions import collect_new_messages, post_cancel, post_open
 from tests.support.drops import create_draft, create_opened_drop, create_sent_drop, post_send
 from tests.support.ledger import get_balance_cents
+from tests.support.media import build_media_pages, upload_media
 from tests.support.published_events import capture_event_types
 
 
@@ -28,6 +29,14 @@ async def test_cancelling_a_draft_moves_no_money(runtime, sender):
 
     assert read_json(await post_cancel(sender, draft))["status"] == "cancelled"
     assert await get_balance_cents(runtime, sender) == 10_000
+
+
+async def test_cancelling_a_draft_deletes_its_media(sender):
+    media_id = await upload_media(sender)
+
+    await post_cancel(sender, await create_draft(sender, pages=build_media_pages(media_id)))
+
+    assert (await sender.get(f"/media/{media_id}")).status_code == 404
 
 
 async def test_opened_drop_cannot_be_cancelled(sender, recipient):

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.clients import read_error, read_json
+from tests.support.drop_actions import post_cancel
 from tests.support.drops import create_draft, create_sent_drop, post_send
 from tests.support.media import (
     build_gif,
@@ -136,8 +137,14 @@ async def test_concurrent_uploads_cannot_exceed_quota(sender):
     assert errors == [(413, "media_quota_exceeded")] * 2
 
 
+async def create_drop_cancelled_before_delivery(sender, **fields):
+    drop = await create_sent_drop(sender, deliverAt="2027-04-01T09:00:00Z", **fields)
+    await post_cancel(sender, drop)
+
+
 @pytest.mark.parametrize(
-    ("create_drop", "expected_status"), [(create_draft, 413), (create_sent_drop, 200)]
+    ("create_drop", "expected_status"),
+    [(create_draft, 413), (create_sent_drop, 200), (create_drop_cancelled_before_delivery, 200)],
 )
 async def test_quota_counts_media_until_it_is_sent(sender, create_drop, expected_status):
     await create_drop(sender, pages=build_media_pages(await upload_media(sender)))
