@@ -3,7 +3,9 @@
 import hmac
 import math
 import secrets
+from contextlib import suppress
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -31,7 +33,7 @@ async def consume_code_request_limits(context: Context, address: str, client_add
         await consume_rate_limit(context, limit, address)
     max_count = context.settings.code_requests_per_client_per_hour
     client_limit = RateLimit("code_requests_per_client", max_count, timedelta(hours=1))
-    await consume_rate_limit(context, client_limit, client_address)
+    await consume_rate_limit(context, client_limit, _get_client_network(client_address))
 
 
 async def issue_code(context: Context, subject: str) -> str:
@@ -75,6 +77,14 @@ async def delete_stale_codes(runtime: Runtime) -> None:
         await context.session.execute(
             delete(VerificationCode).where(VerificationCode.expires_at < cutoff)
         )
+
+
+def _get_client_network(client_address: str) -> str:
+    """Return the /64 network of an IPv6 address, since one client can use any address in it."""
+    with suppress(ValueError):
+        if IPv6Address(client_address).ipv4_mapped is None:
+            return str(IPv6Network((client_address, 64), strict=False))
+    return client_address
 
 
 async def _lock_record(context: Context, subject: str) -> VerificationCode:

@@ -1,10 +1,11 @@
 import asyncio
 from datetime import timedelta
 
+import httpx
 import pytest
 
 from tests.support.auth import build_wrong_code, post_code, request_code
-from tests.support.clients import read_error, read_json
+from tests.support.clients import BASE_URL, read_error, read_json
 
 PHONE = "+12025550142"
 
@@ -120,3 +121,22 @@ async def test_requests_are_limited_per_client_address(client, settings, code):
     response = await client.post("/auth/code", json={"phone": "+12025550143"})
 
     assert read_error(response) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize(
+    ("client_addresses", "expected_status"),
+    [
+        (["2001:db8:0:1::1", "2001:db8:0:1::2"], 429),
+        (["2001:db8:0:1::1", "2001:db8:0:2::1"], 204),
+        (["::ffff:192.0.2.1", "::ffff:192.0.2.2"], 204),
+    ],
+)
+async def test_ipv6_network_counts_as_one_client(app, settings, client_addresses, expected_status):
+    settings.code_requests_per_client_per_hour = 1
+
+    for client_address, phone in zip(client_addresses, [PHONE, "+12025550143"], strict=True):
+        transport = httpx.ASGITransport(app, client=(client_address, 0))
+        client = httpx.AsyncClient(transport=transport, base_url=BASE_URL)
+        response = await client.post("/auth/code", json={"phone": phone})
+
+    assert response.status_code == expected_status
