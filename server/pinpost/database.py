@@ -12,6 +12,15 @@ from sqlalchemy.orm import DeclarativeBase
 
 from pinpost.config import Settings
 
+# Without these, a connection to a server that vanished waits for TCP's default timeouts.
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+}
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -46,7 +55,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", **CONNECTION_TIMEOUTS},
     )
 
 

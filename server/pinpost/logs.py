@@ -46,6 +46,8 @@ def configure_logging() -> None:
             # Below WARNING, Uvicorn and httpx log whole URLs, which hold coordinates and tokens.
             "root": {"level": "WARNING", "handlers": ["stderr"]},
             "loggers": {
+                # It warns whenever a job outlasts its interval, which is normal for an outbox.
+                "apscheduler.scheduler": {"level": "ERROR"},
                 "pinpost": {"level": "INFO"},
                 "uvicorn": {"level": "WARNING", "propagate": True},
                 "uvicorn.access": {"level": "WARNING"},

@@ -1,5 +1,5 @@
 import gc
-from datetime import UTC, datetime
+from functools import partial
 
 import httpx
 import psycopg
@@ -10,16 +10,14 @@ from dev.databases import create_temporary_database
 from dev.fakes.clock import FakeClock
 from dev.providers import create_fake_providers
 from dev.settings import DevSettings
-from dev.users import create_funded_user
-from pinpost.auth.sessions import create_session_token
 from pinpost.database import migrate_database
 from pinpost.runtime import Runtime
 from pinpost.users.models import KycStatus
-from tests.support.clients import BASE_URL, UserClient
+from tests.support.clients import BASE_URL, create_user_client
+from tests.support.clock import START_TIME
 from tests.support.database import delete_all_rows
+from tests.support.ledger import list_violations
 from tests.support.places import create_place
-
-START_TIME = datetime(2027, 3, 10, 15, 30, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
@@ -87,22 +85,8 @@ def client(app):
 
 
 @pytest.fixture
-def create_user(app, runtime):
-    async def create_user_client(
-        display_name="Alex Kim", *, balance_cents=0, kyc_status=KycStatus.NONE, phone=None
-    ):
-        async with runtime.begin_transaction() as context:
-            user = await create_funded_user(
-                context,
-                display_name=display_name,
-                balance_cents=balance_cents,
-                kyc_status=kyc_status,
-                phone=phone,
-            )
-            token = create_session_token(context, user.id)
-        return UserClient(app, user, token)
-
-    return create_user_client
+def create_user(app):
+    return partial(create_user_client, app)
 
 
 @pytest.fixture
@@ -124,3 +108,10 @@ async def recipient(create_user):
 @pytest.fixture
 async def stranger(create_user):
     return await create_user("Noor Haddad")
+
+
+@pytest.fixture
+async def clean_audit(runtime):
+    """Fail the test if it leaves a violation in the ledger."""
+    yield
+    assert await list_violations(runtime) == []

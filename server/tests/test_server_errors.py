@@ -1,9 +1,13 @@
+import asyncio
+
 import httpx
 import psycopg
 import pytest
 
-from pinpost.app import create_api
+from pinpost.app import create_api, create_app
+from pinpost.database import CONNECTION_TIMEOUTS
 from tests.support.clients import BASE_URL, read_error
+from tests.support.servers import TIMEOUT_SECONDS, create_unresponsive_server
 
 
 @pytest.fixture
@@ -32,6 +36,18 @@ async def test_server_recovers_after_a_database_outage(sender, set_database_avai
     await set_database_availability(True)
 
     assert (await sender.get("/me")).status_code == 200
+
+
+async def test_unresponsive_database_gives_service_unavailable(settings, providers, monkeypatch):
+    monkeypatch.setitem(CONNECTION_TIMEOUTS, "connect_timeout", 2)
+    with create_unresponsive_server() as port:
+        settings.database_url = f"postgresql://127.0.0.1:{port}/pinpost"
+        transport = httpx.ASGITransport(create_app(settings, providers))
+        client = httpx.AsyncClient(transport=transport, base_url=BASE_URL)
+
+        response = await asyncio.wait_for(client.get("/health/ready"), TIMEOUT_SECONDS)
+
+    assert read_error(response) == (503, "service_unavailable")
 
 
 async def test_unexpected_exception_gives_the_error_body():

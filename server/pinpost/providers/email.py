@@ -1,6 +1,5 @@
 """E-mail delivery."""
 
-import asyncio
 import smtplib
 import ssl
 from dataclasses import dataclass
@@ -15,6 +14,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from pinpost.config import reject_placeholder
 from pinpost.providers.errors import ProviderRejectedError, ProviderUnavailableError
+from pinpost.providers.threads import ProviderThreadPool
 
 MIN_PERMANENT_REPLY_CODE = 500
 # At the default of 78, a long List-Unsubscribe URL is folded into encoded words, which mail
@@ -55,11 +55,12 @@ class SmtpEmailSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
         self._tls_context = ssl.create_default_context(cafile=settings.ca_file)
+        self._threads = ProviderThreadPool()
 
     async def send_email(self, email: str, content: EmailContent) -> None:
         message = _build_message(self._settings.from_address, email, content)
         try:
-            await asyncio.to_thread(self._connect_and_submit, message)
+            await self._threads.run_call(lambda: self._connect_and_submit(message))
         except OSError as error:
             # The text of an SMTP error can contain the address, so only its type is reported.
             raise ProviderUnavailableError(f"SMTP server: {type(error).__name__}") from None

@@ -11,6 +11,7 @@ import psycopg
 from pydantic import ValidationError
 from sqlalchemy import make_url
 
+from pinpost.database import CONNECTION_TIMEOUTS
 from pinpost.realtime.events import EVENT_CHANNEL, Event
 
 logger = logging.getLogger(__name__)
@@ -89,11 +90,7 @@ class EventHub:
             self._database_url.render_as_string(hide_password=False),
             autocommit=True,
             application_name=EVENT_CHANNEL,
-            connect_timeout=5,
-            # This connection sends nothing, so only keepalives detect an unreachable server.
-            keepalives_idle=10,
-            keepalives_interval=5,
-            keepalives_count=3,
+            **CONNECTION_TIMEOUTS,
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             self._is_listening.set()

@@ -17,6 +17,8 @@ from tests.support.media import (
 )
 from tests.support.servers import run_worker, wait_until
 
+pytestmark = pytest.mark.usefixtures("clean_audit")
+
 CONTENT = build_gif()
 HALF_SIZE = len(CONTENT) // 2
 

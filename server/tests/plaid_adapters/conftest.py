@@ -1,10 +1,9 @@
 import pytest
 
 from pinpost.providers.plaid.bank_linker import PlaidBankLinker
-from pinpost.providers.plaid.client import PlaidClient, PlaidSettings
 from pinpost.providers.plaid.payments import PlaidPayments
 from tests.support.clients import BASE_URL
-from tests.support.plaid import PlaidStandIn
+from tests.support.plaid import PlaidStandIn, create_plaid_client
 
 
 @pytest.fixture
@@ -14,14 +13,7 @@ def plaid(httpserver):
 
 @pytest.fixture
 def plaid_client(httpserver):
-    return PlaidClient(
-        PlaidSettings(
-            url=httpserver.url_for("/").rstrip("/"),
-            client_id="client-1",
-            secret="secret-1",
-            redirect_uri=f"{BASE_URL}/plaid",
-        )
-    )
+    return create_plaid_client(httpserver.url_for("/"))
 
 
 @pytest.fixture

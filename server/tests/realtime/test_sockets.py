@@ -1,20 +1,23 @@
 import asyncio
 import json
-from contextlib import asynccontextmanager
 from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
 from fastapi import WebSocket
 from sqlalchemy import text
-from websockets import ConnectionClosed
-from websockets.asyncio.client import connect
 
 from pinpost.auth.sessions import create_session_token
 from pinpost.realtime.events import EventType, publish_event
 from tests.support.drops import create_opened_drop, create_sent_drop
 from tests.support.replies import create_reply
-from tests.support.servers import TIMEOUT_SECONDS, run_worker
+from tests.support.servers import run_worker
+from tests.support.sockets import (
+    open_ready_socket,
+    open_socket,
+    receive_close_code,
+    receive_message,
+)
 
 PROFILE_CHANGED = {"type": "profile_changed", "dropId": None}
 
@@ -25,28 +28,6 @@ async def worker(settings, providers):
     worker_settings = settings.model_copy(update={"database_pool_size": 1})
     async with run_worker(worker_settings, providers) as worker:
         yield worker
-
-
-def open_socket(worker):
-    return connect(f"ws://{worker.address}/events", proxy=None)
-
-
-@asynccontextmanager
-async def open_ready_socket(worker, token):
-    async with open_socket(worker) as socket:
-        await socket.send(json.dumps({"token": token}))
-        assert await receive_message(socket) == {"type": "ready"}
-        yield socket
-
-
-async def receive_message(socket):
-    return json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
-
-
-async def receive_close_code(socket):
-    with pytest.raises(ConnectionClosed):
-        await receive_message(socket)
-    return socket.close_code
 
 
 async def commit_event(runtime, user, event_type=EventType.PROFILE_CHANGED):

@@ -1,6 +1,12 @@
 """A local stand-in for Plaid's HTTP API."""
 
+from dataclasses import replace
+
 from pinpost.providers.bank_linker import BankCredentials
+from pinpost.providers.plaid.bank_linker import PlaidBankLinker
+from pinpost.providers.plaid.client import PlaidClient, PlaidSettings
+from pinpost.providers.plaid.payments import PlaidPayments
+from tests.support.clients import BASE_URL
 
 CREDENTIALS = BankCredentials("access-token-1", "account-1")
 
@@ -26,6 +32,27 @@ class PlaidStandIn:
 
     def list_request_bodies(self, path):
         return [request.json for request, _ in self._httpserver.log if request.path == path]
+
+
+def create_plaid_client(url, **settings):
+    return PlaidClient(
+        PlaidSettings(
+            url=url.rstrip("/"),
+            client_id="client-1",
+            secret="secret-1",
+            redirect_uri=f"{BASE_URL}/plaid",
+            **settings,
+        )
+    )
+
+
+def use_plaid_adapters(runtime, plaid_client):
+    clock = runtime.providers.clock
+    runtime.providers = replace(
+        runtime.providers,
+        bank_linker=PlaidBankLinker(plaid_client, clock, webhook_url=""),
+        payments=PlaidPayments(plaid_client, clock),
+    )
 
 
 def build_authorization(decision="approved", code=None):

@@ -3,7 +3,8 @@
 import asyncio
 import itertools
 import os
-from contextlib import asynccontextmanager
+import socket
+from contextlib import asynccontextmanager, contextmanager
 
 import httpx
 import uvicorn
@@ -49,6 +50,13 @@ async def run_worker(settings, providers):
     finally:
         worker.should_exit = True
         await serve_task
+
+
+@contextmanager
+def create_unresponsive_server():
+    """Yield a loopback port that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", next(PORTS))) as server:
+        yield server.getsockname()[1]
 
 
 async def wait_until(check_condition):

@@ -1,6 +1,5 @@
 """An async wrapper around plaid-python that reports failures as provider errors."""
 
-import asyncio
 from functools import cached_property
 from typing import Annotated, Any, TypeVar
 
@@ -12,6 +11,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from pinpost.config import reject_placeholder
 from pinpost.errors import ApiError
 from pinpost.providers.errors import ProviderRejectedError, ProviderUnavailableError
+from pinpost.providers.threads import ProviderThreadPool
 
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
 
@@ -47,13 +47,14 @@ class PlaidRejectedError(ProviderRejectedError):
 class PlaidClient:
     def __init__(self, settings: PlaidSettings) -> None:
         self.settings = settings
+        self._threads = ProviderThreadPool()
 
     async def call_api(
         self, operation: str, request: object, response_class: type[ResponseT]
     ) -> ResponseT:
         """Call the PlaidApi method named `operation` in a thread."""
         try:
-            response = await asyncio.to_thread(self._send_request, operation, request)
+            response = await self._threads.run_call(lambda: self._send_request(operation, request))
         except plaid.ApiException as error:
             raise _convert_error(error) from None
         except urllib3.exceptions.HTTPError as error:
