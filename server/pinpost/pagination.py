@@ -8,18 +8,18 @@ from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pinpost.errors import InvalidRequestError
-from pinpost.schemas import Schema
+from pinpost.schemas import RequestTime, Schema
 
 RowT = TypeVar("RowT")
 ItemT = TypeVar("ItemT")
 
-SortKey = tuple[AwareDatetime, UUID]
+SortKey = tuple[RequestTime, UUID]
 SORT_KEY_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(SortKey)
 
 

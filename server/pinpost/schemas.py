@@ -1,9 +1,10 @@
 """The base class and field types of request and response bodies."""
 
 import re
+from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, field_validator
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -17,6 +18,16 @@ def reject_unstorable_text(text: str) -> str:
 
 # For path, query and form parameters. RequestSchema checks its `str` fields in the same way.
 StorableText = Annotated[str, AfterValidator(reject_unstorable_text)]
+RequestTime = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda time: time.astimezone(UTC)),
+]
+
+
+def describe_binary_body(*content_types: str) -> dict[str, object]:
+    schema = {"type": "string", "format": "binary"}
+    return {"content": {content_type: {"schema": schema} for content_type in content_types}}
 
 
 class Schema(BaseModel):

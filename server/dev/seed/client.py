@@ -31,6 +31,9 @@ class SeedUser:
         await self._send_request("PUT", f"/media/{media_id}", headers, content=content)
         return media_id
 
+    async def download_media(self, media_id: str) -> bytes:
+        return (await self._send_request("GET", f"/media/{media_id}", {})).content
+
     async def save_draft(self, recipient: "SeedUser", pages: list[Json], **fields: object) -> Json:
         draft = {"recipientName": recipient.name, "recipientPhone": recipient.phone, "pages": pages}
         return await self.call_api("PUT", f"/drops/{uuid4()}", {"revision": 0, **draft, **fields})

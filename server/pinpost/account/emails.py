@@ -19,7 +19,7 @@ from pinpost.rate_limits import RateLimit, consume_rate_limit
 from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context, Runtime
 from pinpost.users.models import User
-from pinpost.users.service import find_user_by_address, lock_address, lock_user
+from pinpost.users.service import find_user_by_address, lock_active_user, lock_address
 
 EMAIL_CODE_RATE_LIMIT = RateLimit("email_codes_per_user", 10, timedelta(days=1))
 
@@ -36,7 +36,7 @@ async def send_email_code(runtime: Runtime, user_id: UUID, email: str, client_ad
 async def verify_email_code(context: Context, user_id: UUID, email: str, code: str) -> User:
     """Assign `email` to the user. An account that verified it earlier loses it."""
     await consume_code(context, build_email_subject(user_id, email), code)
-    user = await lock_user(context, user_id)
+    user = await lock_active_user(context, user_id)
     await lock_address(context, email)
     if previous_owner := await find_user_by_address(context, email):
         await set_email(context, previous_owner, None)

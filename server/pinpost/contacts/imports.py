@@ -22,7 +22,7 @@ from pinpost.runtime import Context
 from pinpost.users.addresses import get_phone_region
 from pinpost.users.fields import MAX_NAME_LENGTH, normalize_email, normalize_name, normalize_phone
 from pinpost.users.models import User
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 
 @dataclass
@@ -61,7 +61,7 @@ async def import_contacts(
 ) -> ContactImportResult:
     """Add the new people in `entries`. A duplicate only fills in a missing birthday."""
     people = await asyncio.to_thread(_parse_entries, entries, get_phone_region(owner.phone))
-    await lock_user(context, owner.id)
+    await lock_active_user(context, owner.id)
     index = DuplicateIndex(await _load_people(context, owner.id))
 
     new_people = []
@@ -96,7 +96,7 @@ async def import_contacts(
 
 
 async def undo_import(context: Context, owner_id: UUID, import_id: UUID) -> None:
-    await lock_user(context, owner_id)
+    await lock_active_user(context, owner_id)
     await context.session.execute(delete(Contact).filter_by(owner_id=owner_id, import_id=import_id))
     await context.session.execute(
         update(Contact)

@@ -14,7 +14,7 @@ from pinpost.pagination import ItemList, PageRequest, fetch_page
 from pinpost.runtime import Context
 from pinpost.users.addresses import get_phone_region
 from pinpost.users.fields import normalize_phone
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 MAX_CONTACT_COUNT = 20_000
 # A page has thousands of contacts, and plain rows load faster than ORM objects.
@@ -64,7 +64,7 @@ async def get_contact(context: Context, owner_id: UUID, contact_id: UUID) -> Con
 async def save_contact(
     context: Context, owner_id: UUID, contact_id: UUID, update: ContactUpdate
 ) -> ContactPublic:
-    owner = await lock_user(context, owner_id)
+    owner = await lock_active_user(context, owner_id)
     try:
         phone = update.phone and normalize_phone(update.phone, get_phone_region(owner.phone))
     except ValueError as error:

@@ -9,10 +9,6 @@ class InvalidDropStatusError(ConflictError):
     code = "invalid_drop_status"
 
 
-class MediaNotReadyError(ConflictError):
-    code = "media_not_ready"
-
-
 class DropIncompleteError(InvalidRequestError):
     code = "drop_incomplete"
 

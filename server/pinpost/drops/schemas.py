@@ -1,17 +1,17 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from pinpost.drops.card_schemas import MAX_PAGE_COUNT, AssetId, CardPage
 from pinpost.drops.models import DropStatus
 from pinpost.media.schemas import MediaPublic
 from pinpost.notifications.models import InviteStatus
 from pinpost.places.schemas import PlaceId, PlacePublic
-from pinpost.schemas import RequestSchema, Schema
+from pinpost.schemas import RequestSchema, RequestTime, Schema
 from pinpost.users.fields import Email, PersonName, Phone
 
 MIN_AMOUNT_CENTS = 500
@@ -26,13 +26,8 @@ def validate_time_zone(name: str) -> str:
 
 
 AmountCents = Annotated[int, Field(strict=True, ge=MIN_AMOUNT_CENTS, le=MAX_AMOUNT_CENTS)]
-Revision = Annotated[int, Field(strict=True, ge=0)]
+Revision = Annotated[int, Field(strict=True, ge=0, lt=2**31)]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)]
-DeliveryTime = Annotated[
-    AwareDatetime,
-    Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
-    AfterValidator(lambda time: time.astimezone(UTC)),
-]
 
 
 class DropRole(StrEnum):
@@ -46,7 +41,7 @@ class DraftContent(RequestSchema):
     recipient_email: Email | None = None
     place_id: PlaceId | None = None
     amount_cents: AmountCents | None = None
-    deliver_at: DeliveryTime | None = None
+    deliver_at: RequestTime | None = None
     deliver_time_zone: TimeZoneName | None = None
     template_id: AssetId | None = None
     pages: list[CardPage] = Field(max_length=MAX_PAGE_COUNT)
@@ -73,7 +68,7 @@ class SendRequest(RequestSchema):
 
 
 class RescheduleRequest(RequestSchema):
-    deliver_at: DeliveryTime
+    deliver_at: RequestTime
     deliver_time_zone: TimeZoneName
 
 

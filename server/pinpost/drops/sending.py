@@ -5,13 +5,13 @@ from uuid import UUID
 from pinpost.drops.card_schemas import CardPage
 from pinpost.drops.delivery import deliver_drop, schedule_drop
 from pinpost.drops.drafts import replace_pages, require_revision
-from pinpost.drops.errors import EmptyCardError, MediaNotReadyError, SelfRecipientError
+from pinpost.drops.errors import EmptyCardError, SelfRecipientError
 from pinpost.drops.models import Drop, DropStatus
 from pinpost.drops.queries import lock_drop
 from pinpost.drops.redeem_codes import generate_redeem_code
 from pinpost.drops.schemas import DropRole
 from pinpost.drops.status import require_status
-from pinpost.media.models import UploadState
+from pinpost.media.service import require_finished_upload
 from pinpost.places.models import PlaceCategory
 from pinpost.runtime import Context
 from pinpost.wallet.gifts import hold_gift
@@ -55,5 +55,4 @@ def _validate_for_sending(drop: Drop) -> None:
     if not drop.pages:
         raise EmptyCardError(f"drop_id={drop.id} has no page with a filled block")
     for media in drop.media:
-        if media.upload_state is not UploadState.DONE:
-            raise MediaNotReadyError(f"media_id={media.id} has upload_state={media.upload_state}")
+        require_finished_upload(media)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from pinpost.errors import NotFoundError, UnauthorizedError
+from pinpost.errors import NotFoundError
 from pinpost.identity.document_photos import convert_document_photo
 from pinpost.identity.errors import (
     IdentityAlreadyVerifiedError,
@@ -20,7 +20,7 @@ from pinpost.rate_limits import RateLimit, consume_rate_limit
 from pinpost.realtime.events import EventType, publish_event
 from pinpost.runtime import Context, Runtime
 from pinpost.users.models import KycStatus, User
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 MIN_AGE_YEARS = 18
 SUBMISSION_LIMIT = RateLimit("identity_submissions", 10, timedelta(hours=1))
@@ -60,10 +60,8 @@ async def get_latest_check(context: Context, user: User) -> IdentityCheck:
 async def _store_application(
     context: Context, user_id: UUID, application: IdentityApplication
 ) -> IdentityCheck:
-    user = await lock_user(context, user_id)
+    user = await lock_active_user(context, user_id)
     # A concurrent request may have changed the account during the provider call.
-    if user.deleted_at:
-        raise UnauthorizedError(f"user_id={user.id} is deleted")
     _require_submittable_status(user)
     user.kyc_status = KycStatus.PENDING
     user.kyc_reason = None

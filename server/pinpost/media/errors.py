@@ -13,6 +13,10 @@ class UploadInProgressError(ConflictError):
     code = "upload_in_progress"
 
 
+class MediaNotReadyError(ConflictError):
+    code = "media_not_ready"
+
+
 class UploadInterruptedError(ApiError):
     status_code = 408
     code = "upload_interrupted"

@@ -14,15 +14,11 @@ from pinpost.media.downloads import build_file_response, get_readable_media
 from pinpost.media.limits import MAX_BYTES
 from pinpost.media.models import MediaKind
 from pinpost.media.schemas import UploadCreate, UploadStatus
+from pinpost.schemas import describe_binary_body
 
 router = APIRouter(prefix="/media", tags=["media"])
 
 STORED_CONTENT_TYPES = ("image/jpeg", "image/png", "image/gif", "video/mp4", "audio/mp4")
-
-
-def describe_binary_body(*content_types: str) -> dict[str, object]:
-    schema = {"type": "string", "format": "binary"}
-    return {"content": {content_type: {"schema": schema} for content_type in content_types}}
 
 
 @router.post("")

@@ -4,7 +4,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from pinpost.errors import InvalidRequestError, NotFoundError
-from pinpost.media.models import Media, MediaKind
+from pinpost.media.errors import MediaNotReadyError
+from pinpost.media.models import Media, MediaKind, UploadState
 from pinpost.runtime import Context
 
 
@@ -24,3 +25,8 @@ async def get_owned_media(
         if media_by_id[media_id].kind is not expected_kind:
             raise InvalidRequestError(f"media_id={media_id} does not have kind={expected_kind}")
     return list(media_by_id.values())
+
+
+def require_finished_upload(media: Media) -> None:
+    if media.upload_state is not UploadState.DONE:
+        raise MediaNotReadyError(f"media_id={media.id} has upload_state={media.upload_state}")

@@ -27,7 +27,7 @@ from pinpost.media.quota import check_upload_size
 from pinpost.media.schemas import UploadCreate, UploadStatus
 from pinpost.providers.storage import FileLockedError
 from pinpost.runtime import Context, Runtime
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 
 async def create_upload(runtime: Runtime, owner_id: UUID, upload: UploadCreate) -> UploadStatus:
@@ -70,7 +70,7 @@ async def upload_chunk(
 
 
 async def _insert_media_if_missing(context: Context, owner_id: UUID, upload: UploadCreate) -> None:
-    await lock_user(context, owner_id)
+    await lock_active_user(context, owner_id)
     if await context.session.get(Media, upload.id):
         return
     await check_upload_size(context, owner_id, upload)

@@ -7,7 +7,7 @@ from pinpost.places.errors import TooManyFavoritesError
 from pinpost.places.models import Favorite, Place
 from pinpost.places.service import get_visible_place
 from pinpost.runtime import Context
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 # The list is one page, because the app stores all of it for offline use.
 MAX_FAVORITE_COUNT = 500
@@ -25,7 +25,7 @@ async def list_favorites(context: Context, user_id: UUID) -> Sequence[Place]:
 
 async def add_favorite(context: Context, user_id: UUID, place_id: str) -> None:
     await get_visible_place(context, user_id, place_id)
-    await lock_user(context, user_id)
+    await lock_active_user(context, user_id)
     if await context.session.get(Favorite, (user_id, place_id)):
         return
     result = await context.session.execute(select(func.count()).where(Favorite.owner_id == user_id))

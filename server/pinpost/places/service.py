@@ -9,7 +9,7 @@ from pinpost.places.models import USER_PLACE_NAMESPACE, Place, PlaceCategory
 from pinpost.places.schemas import PlaceCreate, SearchQuery
 from pinpost.rate_limits import RateLimit, consume_rate_limit
 from pinpost.runtime import Context
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 
 PLACE_CREATION_LIMIT = RateLimit("place_creation", max_count=20, window=timedelta(hours=1))
 CITY_RESULT_LIMIT = 20
@@ -67,7 +67,7 @@ async def create_place(context: Context, user_id: UUID, body: PlaceCreate) -> Pl
     """Add a place that only `user_id` can find. A repeated `body.id` returns the stored place."""
     place_id = f"{USER_PLACE_NAMESPACE}:{body.id}"
     city = await resolve_city(body)
-    await lock_user(context, user_id)
+    await lock_active_user(context, user_id)
     if await context.session.get(Place, place_id):
         return await get_visible_place(context, user_id, place_id)
 

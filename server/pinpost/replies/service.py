@@ -6,12 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
-from pinpost.drops.errors import MediaNotReadyError
 from pinpost.drops.models import Drop
 from pinpost.drops.queries import build_visibility_filter, require_drop
 from pinpost.errors import ConflictError
-from pinpost.media.models import Media, MediaKind, UploadState
-from pinpost.media.service import get_owned_media
+from pinpost.media.models import Media, MediaKind
+from pinpost.media.service import get_owned_media, require_finished_upload
 from pinpost.notifications.models import NotificationEvent
 from pinpost.notifications.service import enqueue_notification
 from pinpost.pagination import ItemList, PageRequest, fetch_page
@@ -115,8 +114,7 @@ async def _get_finished_media(
         return None
     reference = (content.media_id, MediaKind(content.kind))
     [media] = await get_owned_media(context, author_id, [reference])
-    if media.upload_state is not UploadState.DONE:
-        raise MediaNotReadyError(f"media_id={media.id} has upload_state={media.upload_state}")
+    require_finished_upload(media)
     return media
 
 

@@ -4,8 +4,8 @@ from fastapi import APIRouter, Path, Response
 
 from pinpost.auth.dependencies import CurrentUser, DetachedUser
 from pinpost.dependencies import ContextDependency, RuntimeDependency
-from pinpost.media.router import describe_binary_body
 from pinpost.pagination import ItemList
+from pinpost.schemas import describe_binary_body
 from pinpost.statements import service
 from pinpost.statements.months import Month
 from pinpost.statements.schemas import StatementSummary

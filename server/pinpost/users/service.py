@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from pinpost.errors import UnauthorizedError
 from pinpost.runtime import Context
 from pinpost.users.addresses import hash_address
 from pinpost.users.models import User
@@ -13,6 +14,14 @@ async def lock_user(context: Context, user_id: UUID) -> User:
     return await context.session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+async def lock_active_user(context: Context, user_id: UUID) -> User:
+    """Lock the user, and raise if their account was deleted after the request authenticated."""
+    user = await lock_user(context, user_id)
+    if user.deleted_at:
+        raise UnauthorizedError(f"user_id={user_id} is deleted")
+    return user
 
 
 async def lock_address(context: Context, address: str) -> None:

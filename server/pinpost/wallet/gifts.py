@@ -3,14 +3,14 @@
 from uuid import UUID
 
 from pinpost.runtime import Context
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 from pinpost.wallet.ledger import Owner, post_transaction, require_balance
 from pinpost.wallet.limits import enforce_send_limit
 from pinpost.wallet.models import TransactionType
 
 
 async def hold_gift(context: Context, drop_id: UUID, sender_id: UUID, amount_cents: int) -> None:
-    sender = await lock_user(context, sender_id)
+    sender = await lock_active_user(context, sender_id)
     owner = Owner(user_id=sender_id)
     await enforce_send_limit(context, sender, amount_cents)
     await require_balance(context, owner, amount_cents)

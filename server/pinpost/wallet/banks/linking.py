@@ -7,7 +7,7 @@ from pinpost.errors import NotFoundError
 from pinpost.providers.bank_linker import BankAccount
 from pinpost.rate_limits import RateLimit, consume_rate_limit
 from pinpost.runtime import Context, Runtime
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 from pinpost.wallet.banks.encryption import decrypt_token, encrypt_token
 from pinpost.wallet.banks.models import BankLink, BankLinkSession
 from pinpost.wallet.banks.schemas import BankLinkSessionPublic
@@ -50,7 +50,7 @@ async def complete_bank_link(
         return None
 
     async with runtime.begin_transaction() as context:
-        await lock_user(context, user_id)
+        await lock_active_user(context, user_id)
         link_session = await _get_link_session(context, user_id, link_session_id)
         if link_session.bank_link_id is None:
             await _remove_earlier_links(context, user_id, account)

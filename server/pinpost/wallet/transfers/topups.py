@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pinpost.providers.payments import FundingMethod, TransferKind
 from pinpost.runtime import Runtime
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 from pinpost.wallet.banks.service import lock_active_bank_link
 from pinpost.wallet.limits import enforce_topup_limit
 from pinpost.wallet.transfers.checkouts import close_checkout, create_checkout
@@ -74,7 +74,7 @@ async def complete_topup(runtime: Runtime, user_id: UUID, topup_id: UUID) -> Tra
 
 async def _save_topup(runtime: Runtime, user_id: UUID, transfer: Transfer) -> None:
     async with runtime.begin_transaction() as context:
-        user = await lock_user(context, user_id)
+        user = await lock_active_user(context, user_id)
         if await is_repeated_request(context, transfer):
             return
         await enforce_topup_limit(context, user, transfer.amount_cents)

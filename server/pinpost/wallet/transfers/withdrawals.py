@@ -5,7 +5,7 @@ from uuid import UUID
 from pinpost.providers.payments import TransferKind
 from pinpost.runtime import Context, Runtime
 from pinpost.users.models import KycStatus
-from pinpost.users.service import lock_user
+from pinpost.users.service import lock_active_user
 from pinpost.wallet.banks.service import lock_active_bank_link
 from pinpost.wallet.errors import IdentityRequiredError
 from pinpost.wallet.transfers.lifecycle import start_outgoing_transfer
@@ -35,7 +35,7 @@ async def _save_withdrawal(context: Context, user_id: UUID, request: WithdrawalR
         bank_link_id=request.bank_link_id if isinstance(request, BankWithdrawalRequest) else None,
         legal_name=request.legal_name,
     )
-    user = await lock_user(context, user_id)
+    user = await lock_active_user(context, user_id)
     if await is_repeated_request(context, transfer):
         return
     if user.kyc_status is not KycStatus.VERIFIED:
