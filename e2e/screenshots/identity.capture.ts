@@ -9,9 +9,6 @@ import {
 } from '../support/identity';
 import { captureScreen } from '../support/screenshots';
 
-// A sheet would otherwise be captured while it follows the resized viewport.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('identity check', async ({ openApp }) => {
   const user = await createSender({ kycStatus: 'none' });
   const page = await openApp(user);

@@ -20,9 +20,6 @@ import {
 
 const SIX_DAYS_SECONDS = 6 * 24 * 60 * 60;
 
-// A sheet would otherwise be captured while it follows the resized viewport.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 /** Captures the offline, error and loading states of the screen that `openScreen` shows. */
 async function captureRequestStates(
   page: Page,

@@ -11,7 +11,7 @@ test.each([
   ['', 'Enter an amount.'],
   ['4.99', 'A Drop holds at least $5.'],
   ['500.01', 'A Drop holds at most $500.'],
-  ['1.200', 'Use dollars and at most two decimals, like 19.99.'],
+  ['1.200', 'Use up to two decimals, like 19.99.'],
 ])('rejects a gift of %j', (text, expectedMessage) => {
   expect(() => giftAmountField.parse(text)).toThrow(expectedMessage);
 });

@@ -25,7 +25,7 @@ const amountField = pipe(
     string().check(refine((text) => text.trim() !== '', 'Enter an amount.')),
     transform(parseAmountCents),
   ),
-  number('Use dollars and at most two decimals, like 19.99.'),
+  number('Use up to two decimals, like 19.99.'),
 );
 
 export const giftAmountField = amountField.check(

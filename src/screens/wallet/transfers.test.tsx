@@ -146,6 +146,19 @@ describe('card top-up', () => {
     expect(second.id).toBe(first.id);
   });
 
+  test('uses a new id once the server reports a conflict', async () => {
+    mockServer.setError(CREATE_TOPUP, 409, 'transfer_conflict');
+    await submitCardTopup();
+    await screen.findByText(/already started/);
+
+    mockServer.setResponse(CREATE_TOPUP, buildTransfer());
+    await pressButton('Add $25.00');
+    await screen.findByText('Funds added');
+
+    const [first, second] = listBodies(CREATE_TOPUP);
+    expect(second.id).not.toBe(first.id);
+  });
+
   test('repeats only the completion after its response is lost', async () => {
     mockServer.setUnreachable(COMPLETE_TOPUP);
     const { services } = await submitCardTopup();

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '@/session/actions';
 import { BANK_LINK, buildTransaction, buildWallet } from '@test/factories/wallet';
@@ -51,6 +51,22 @@ describe('Wallet tab', () => {
     const { params } = mockServer.listRequests('GET /wallet/transactions').at(-1);
     expect(params.getAll('type')).toEqual(['gift_hold', 'redemption_payout']);
     expect(params.get('month')).toBe('2027-02');
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    mockServer.setResponse('GET /wallet/transactions', ({ params }) =>
+      params.get('cursor') === 'page-2'
+        ? {
+            items: [buildTransaction({ id: 'older', type: 'redemption_payout' })],
+            nextCursor: null,
+          }
+        : { items: [buildTransaction()], nextCursor: 'page-2' },
+    );
+    await renderScreen('Wallet');
+
+    await fireEvent(await screen.findByText('Gift to Jon'), 'endReached');
+
+    expect(await screen.findByText('Gift from Jon')).toBeVisible();
   });
 
   test('opens the Drop of a transaction', async () => {
