@@ -9,7 +9,7 @@ const VARIANTS = [
   { ...SMALL_PHONE, colorScheme: 'light' },
   { ...REGULAR_PHONE, colorScheme: 'light' },
 ] as const;
-const LAYOUT_DELAY_MS = 600;
+const LAYOUT_DELAY_MS = 400;
 
 /** Writes screenshots/`name`.png: the current screen on two phone sizes, light and dark. */
 export async function captureScreen(page: Page, name: string) {
@@ -18,6 +18,9 @@ export async function captureScreen(page: Page, name: string) {
 
   for (const { viewport, insets, colorScheme } of VARIANTS) {
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // A sheet reads the insets only when its container is resized, so they must apply first.
+    await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
