@@ -68,7 +68,7 @@ export function LibrarySource({ kind, submission }: Props): ReactNode {
         title="Choose from library"
         subtitle={isBusy ? 'Getting it ready…' : HINTS[kind]}
         action={isBusy && <ActivityIndicator color={colors.text} />}
-        onPress={isBusy ? undefined : pickFile}
+        onPress={isBusy ? undefined : () => void pickFile()}
       />
       <ErrorText message={refusal} />
     </>
