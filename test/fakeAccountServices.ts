@@ -6,7 +6,7 @@ export function createFakeBiometrics() {
 }
 
 export function createFakeDisplay() {
-  return { setAppearance: jest.fn() };
+  return { setAppearance: jest.fn(), setSnapshotBlocked: jest.fn(async () => {}) };
 }
 
 /** A `subscribeToLinks` whose `openLink` delivers a URL to the subscriber. */

@@ -5,4 +5,5 @@ export const browserDisplay: DisplayService = {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;
   },
+  setSnapshotBlocked: async () => {},
 };

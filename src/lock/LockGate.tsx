@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PrivacyCover } from '@/components/lock/PrivacyCover';
 import { useAppState } from '@/hooks/useAppState';
 import { LockScreen } from '@/screens/auth/LockScreen';
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   lockAppIfEnabled,
@@ -20,21 +21,27 @@ import { initializeLock } from './thunks';
 /** Covers `children` while the app is locked or in the app switcher. They stay mounted. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
+  const { display } = useServices();
   const appState = useAppState();
   const isLoaded = useAppSelector(selectIsLockLoaded);
   const isLocked = useAppSelector(selectIsLocked);
   const settings = useAppSelector(selectLockSettings);
+  const hasPin = settings !== null;
 
   useEffect(() => {
     void dispatch(initializeLock()).then(SplashScreen.hide);
     return subscribeToLockTimeout(() => dispatch(lockAppIfEnabled()));
   }, [dispatch]);
 
+  useEffect(() => {
+    void display.setSnapshotBlocked(hasPin);
+  }, [display, hasPin]);
+
   if (!isLoaded) {
     return null;
   }
   const isInBackground = appState === 'background';
-  const isCovered = settings !== null && (isLocked || isInBackground || appState === 'inactive');
+  const isCovered = hasPin && (isLocked || isInBackground || appState === 'inactive');
 
   return (
     <>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { toast } from 'sonner-native';
 
 import { loadSession } from '@/session/sessionStorage';
 import { setAppState } from '@test/appState';
@@ -116,6 +117,14 @@ describe('after the background', () => {
     expect(screen.getByText('Sign out?', { includeHiddenElements: true })).not.toBeVisible();
   });
 
+  test('covers a toast', async () => {
+    await renderUnlockedScreen('Home');
+    await leaveApp(6 * MINUTE_MS);
+    await act(() => toast('Maya replied'));
+
+    expect(screen.getByText('Maya replied', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
   test('keeps typed text', async () => {
     await renderUnlockedScreen('VerifyEmail');
     await fillField('Email address', 'sam@exam');
@@ -150,6 +159,12 @@ test('covers the app in the app switcher', async () => {
   await setAppState('inactive');
 
   expect(screen.getByText(HOME_TITLE, { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('blocks the system snapshot while a PIN is set', async () => {
+  const { services } = await renderUnlockedScreen('Home');
+
+  expect(services.display.setSnapshotBlocked).toHaveBeenLastCalledWith(true);
 });
 
 describe('wrong PINs', () => {

@@ -1,6 +1,12 @@
-import { Appearance } from 'react-native';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Appearance, Platform } from 'react-native';
 
 import { deviceDisplay } from './display';
+
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 
 test.each([
   ['dark', 'dark'],
@@ -11,4 +17,13 @@ test.each([
   deviceDisplay.setAppearance(appearance);
 
   expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+test.each([
+  [true, preventScreenCaptureAsync],
+  [false, allowScreenCaptureAsync],
+])('applies isBlocked=%s on Android only', async (isBlocked, nativeFunction) => {
+  await deviceDisplay.setSnapshotBlocked(isBlocked);
+
+  expect(nativeFunction).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

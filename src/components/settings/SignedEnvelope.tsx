@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Postage } from '@/components/ui/Postage';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/session/ProfileContext';
-import { createStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { countCodePoints } from '@/utils/text';
 
 const MAX_SHORT_NAME_LENGTH = 14;
@@ -17,7 +17,6 @@ interface Props extends PropsWithChildren {
 
 /** An envelope signed with `name` and postmarked on the day that the user joined. */
 export function SignedEnvelope({ name, children }: Props): ReactNode {
-  const styles = useStyles();
   const { createdAt } = useProfile();
   const signature = name.trim();
 
@@ -43,9 +42,9 @@ export function SignedEnvelope({ name, children }: Props): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   card: { paddingVertical: spacing.lg },
   top: { flexDirection: 'row', alignItems: 'flex-end' },
   label: { flex: 1 },
   shortSignature: { fontSize: 42, lineHeight: 52 },
-}));
+});
