@@ -1,7 +1,9 @@
+import asyncio
 import hashlib
 import json
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import jwt
 import pytest
@@ -116,3 +118,16 @@ async def test_only_a_revocation_names_an_item(
     body = json.dumps({"webhook_code": webhook_code, "item_id": "item-1"}).encode()
 
     assert await bank_linker.read_revoked_item_id(body, sign_body(clock, body)) == expected_item_id
+
+
+async def test_keys_are_fetched_one_at_a_time(plaid_client, payments, clock):
+    async def stall_call(*_arguments):
+        await asyncio.Event().wait()
+
+    plaid_client.call_api = AsyncMock(side_effect=stall_call)
+    verifications = [payments.verify_webhook(BODY, sign_body(clock)) for _ in range(3)]
+
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(asyncio.gather(*verifications), 0.05)
+
+    assert plaid_client.call_api.call_count == 1

@@ -1,5 +1,6 @@
 """Verification of the Plaid-Verification header."""
 
+import asyncio
 import hashlib
 import hmac
 from collections.abc import Mapping
@@ -23,6 +24,7 @@ class WebhookVerifier:
         self._client = client
         self._clock = clock
         self._cached_keys: dict[str, tuple[jwt.PyJWK, datetime]] = {}
+        self._fetch_lock = asyncio.Lock()
 
     async def verify_signature(self, body: bytes, headers: Mapping[str, str]) -> None:
         """Raise UnauthorizedError unless Plaid signed `body` within MAX_TOKEN_AGE_SECONDS."""
@@ -54,9 +56,11 @@ class WebhookVerifier:
                 return key
 
         request = WebhookVerificationKeyGetRequest(key_id=key_id)
-        response = await self._client.call_api(
-            "webhook_verification_key_get", request, VerificationKeyResponse
-        )
+        # Anyone can send an unknown `key_id`, so fetches must not occupy the threads of transfers.
+        async with self._fetch_lock:
+            response = await self._client.call_api(
+                "webhook_verification_key_get", request, VerificationKeyResponse
+            )
         if response.key["expired_at"] is not None:
             raise UnauthorizedError("Plaid-Verification is signed with an expired key")
         key = jwt.PyJWK(response.key)
