@@ -1,4 +1,5 @@
 import gc
+import logging
 from functools import partial
 
 import httpx
@@ -11,6 +12,7 @@ from dev.fakes.clock import FakeClock
 from dev.providers import create_fake_providers
 from dev.settings import DevSettings
 from pinpost.database import migrate_database
+from pinpost.logs import LogFormatter
 from pinpost.runtime import Runtime
 from pinpost.users.models import KycStatus
 from tests.support.clients import BASE_URL, create_user_client
@@ -115,3 +117,12 @@ async def clean_audit(runtime):
     """Fail the test if it leaves a violation in the ledger."""
     yield
     assert await list_violations(runtime) == []
+
+
+@pytest.fixture
+def capture_json_logs(caplog):
+    original_formatter = caplog.handler.formatter
+    caplog.handler.setFormatter(LogFormatter())
+    caplog.set_level(logging.INFO, logger="pinpost")
+    yield
+    caplog.handler.setFormatter(original_formatter)

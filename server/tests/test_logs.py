@@ -4,18 +4,10 @@ import logging
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from pinpost.logs import LogFormatter
 from pinpost.users.models import User
 from tests.support.drops import create_opened_drop
 
-
-@pytest.fixture(autouse=True)
-def capture_json_logs(caplog):
-    original_formatter = caplog.handler.formatter
-    caplog.handler.setFormatter(LogFormatter())
-    caplog.set_level(logging.INFO, logger="pinpost")
-    yield
-    caplog.handler.setFormatter(original_formatter)
+pytestmark = pytest.mark.usefixtures("capture_json_logs")
 
 
 async def test_log_line_describes_the_request(sender, caplog):

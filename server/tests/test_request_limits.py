@@ -4,21 +4,9 @@ import pytest
 
 from pinpost.middleware import MAX_BODY_BYTES
 from tests.support.clients import read_error
+from tests.support.large_body import CHUNK, LargeBody
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-CHUNK = b" " * 65_536
-
-
-class LargeBody:
-    """A 64 MiB request body that counts the bytes that the server reads."""
-
-    size_bytes = 1024 * len(CHUNK)
-    read_byte_count = 0
-
-    async def __aiter__(self):
-        while self.read_byte_count < self.size_bytes:
-            self.read_byte_count += len(CHUNK)
-            yield CHUNK
 
 
 @pytest.mark.parametrize(("size", "expected"), [(MAX_BODY_BYTES, 204), (MAX_BODY_BYTES + 1, 413)])

@@ -9,7 +9,9 @@ from uuid import UUID
 
 import pytest
 
+from pinpost.middleware import MAX_BODY_BYTES
 from tests.support.clients import read_error
+from tests.support.large_body import CHUNK, LargeBody
 from tests.system.route_cases import ROUTE_CASES
 
 INVALID_JSON_VALUES = {
@@ -20,6 +22,7 @@ INVALID_JSON_VALUES = {
     "deep_nesting": json.loads("[" * 300 + "]" * 300),
 }
 INVALID_PARAMETER_VALUES = ["a\x00", "9" * 5000, "9" * 19, "nan"]
+BODY_CONTENT_TYPES = {"json": "application/json", "data": "application/x-www-form-urlencoded"}
 FORGED_SORT_KEYS = [
     ["2027-03-10T15:30:00", str(UUID(int=0))],
     ["0001-01-01T00:00:00+23:59", str(UUID(int=0))],
@@ -118,3 +121,24 @@ async def test_forged_cursor_is_refused(client, settings, sample, case):
         request["params"]["cursor"] = cursor
 
         assert (await client.request(**request)).is_client_error, cursor
+
+
+@pytest.mark.parametrize(
+    ("case", "content_type"),
+    [
+        (case, content_type)
+        for case in ROUTE_CASES
+        for location, content_type in BODY_CONTENT_TYPES.items()
+        if location in case.options and "files" not in case.options
+    ],
+    ids=str,
+)
+async def test_chunked_body_is_read_only_to_the_limit(client, settings, sample, case, content_type):
+    request = case.build_request(settings, sample)
+    headers = request["headers"] | {"Content-Type": content_type}
+    body = LargeBody()
+
+    response = await client.request(case.method, request["url"], headers=headers, content=body)
+
+    assert read_error(response) == (413, "payload_too_large")
+    assert body.read_byte_count == MAX_BODY_BYTES + len(CHUNK)
