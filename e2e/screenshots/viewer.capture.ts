@@ -72,9 +72,15 @@ test('first open and pages', async ({ openApp }) => {
   await openReceivedDrop(offlinePage);
   await tapButton(offlinePage, 'Next page');
   await tapButton(offlinePage, /^Play voice message/);
+  await expectText(offlinePage, /^Couldn’t play/);
   await captureScreen(offlinePage, 'viewer/photo-and-audio-failed');
   await tapButton(offlinePage, 'Next page');
+  // expo-video's browser build does not handle the rejection of HTMLVideoElement.play().
+  await offlinePage.evaluate(() =>
+    addEventListener('unhandledrejection', (event) => event.preventDefault(), { once: true }),
+  );
   await tapButton(offlinePage, /^Play video/);
+  await expectText(offlinePage, /^Couldn’t play/);
   await captureScreen(offlinePage, 'viewer/video-and-gif-failed');
 });
 

@@ -30,17 +30,16 @@ export function MediaImage({
   if (failedUri === source?.uri) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.status]}>
-        <Icon name="cloud-offline-outline" size={28} color="textSecondary" />
+        <View style={styles.failureMessage}>
+          <Icon name="cloud-offline-outline" color="textSecondary" />
+          {label && (
+            <Text variant="secondary" align="center">
+              {label} didn’t load
+            </Text>
+          )}
+        </View>
         {label && (
-          <>
-            <Text variant="secondary">{label} didn’t load</Text>
-            <Button
-              label="Retry"
-              variant="outline"
-              size="small"
-              onPress={() => setFailedUri(null)}
-            />
-          </>
+          <Button label="Retry" variant="outline" size="small" onPress={() => setFailedUri(null)} />
         )}
       </View>
     );
@@ -74,6 +73,13 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     backgroundColor: colors.skeleton,
+  },
+  failureMessage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
   },
   image: { pointerEvents: 'none' },
 }));

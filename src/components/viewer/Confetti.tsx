@@ -22,9 +22,8 @@ const STILL_PIECES: ViewStyle[] = [
   { left: '7%', top: '19%', backgroundColor: PALETTE.lime, transform: [{ rotate: '-24deg' }] },
   { left: '87%', top: '15%', backgroundColor: PALETTE.peach, transform: [{ rotate: '18deg' }] },
   { left: '64%', top: '9%', backgroundColor: PALETTE.violet, transform: [{ rotate: '-52deg' }] },
-  { left: '11%', top: '76%', backgroundColor: PALETTE.violet, transform: [{ rotate: '30deg' }] },
-  { left: '48%', top: '81%', backgroundColor: PALETTE.sky, transform: [{ rotate: '-70deg' }] },
-  { left: '84%', top: '75%', backgroundColor: PALETTE.yellow, transform: [{ rotate: '-35deg' }] },
+  { left: '11%', top: '78%', backgroundColor: PALETTE.violet, transform: [{ rotate: '30deg' }] },
+  { left: '84%', top: '77%', backgroundColor: PALETTE.yellow, transform: [{ rotate: '-35deg' }] },
 ];
 
 export function StillConfetti(): ReactNode {

@@ -7,7 +7,7 @@ export interface GiftOutcome {
   icon: IconName;
   tint: Tint;
   title: string;
-  subtitle?: string;
+  subtitle: string;
 }
 
 /** Returns what became of the money, or null while the gift is unused. */
@@ -28,7 +28,7 @@ export function getGiftOutcome(drop: DropSummary): GiftOutcome | null {
       icon: 'checkmark',
       tint: 'tintGreen',
       title: 'Redeemed',
-      subtitle: isSender ? `Enjoyed by ${name}` : 'The card is yours to keep.',
+      subtitle: isSender ? `Enjoyed by ${name}` : 'The card is yours to keep',
     };
   }
   if (drop.status === 'expired' || drop.status === 'cancelled') {
@@ -36,7 +36,7 @@ export function getGiftOutcome(drop: DropSummary): GiftOutcome | null {
       icon: 'arrow-undo-outline',
       tint: 'tintOrange',
       title: drop.status === 'expired' ? 'This gift has expired' : 'This Drop was cancelled',
-      subtitle: `The money went back to ${isSender ? 'you' : name}.`,
+      subtitle: `Refunded to ${isSender ? 'you' : name}`,
     };
   }
   return null;

@@ -23,7 +23,7 @@ export const GOOD_THINGS_GROW: Template = {
       activity: 'You give so much of your time. Here’s some back, at {place}.',
       charity: 'I’ve made a donation to {place} in your name. May it grow and grow.',
     },
-    handwriting: 'Thank you for inspiring it.',
+    handwriting: 'Keep on growing.',
     prompts: [{ type: 'drawing', prompt: 'Draw something growing' }],
   },
 };

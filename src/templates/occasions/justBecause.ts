@@ -17,13 +17,13 @@ export const MY_TREAT: Template = {
   },
   gift: {
     paperColor: 'blue',
-    headline: 'Go and enjoy it',
+    headline: 'Today’s special',
     bodies: {
       restaurant: 'Head to {place} and order the thing you really want.',
       activity: 'Head to {place} and make a day of it.',
       charity: 'Today’s treat goes to {place}, with your name on it.',
     },
-    handwriting: 'You deserve it.',
+    handwriting: 'Have a lovely day.',
     prompts: [{ type: 'audio', prompt: 'Tell them what to try' }],
   },
 };
@@ -67,17 +67,17 @@ export const BETTER_TOGETHER: Template = {
   },
   note: {
     paperColor: 'white',
-    headline: 'My favourite company',
+    headline: 'The best company',
     body: 'Big plans or no plans at all, time with you is always the best part of my week.',
     prompts: [{ type: 'photo', prompt: 'The two of you' }],
   },
   gift: {
     paperColor: 'green',
-    headline: 'A little something warm',
+    headline: 'Something sweet',
     bodies: {
       restaurant: 'Let’s catch up properly at {place}. I’m paying.',
       activity: 'Let’s make a new memory at {place}. It’s on me.',
-      charity: 'I’ve shared some of that warmth with {place}, in your name.',
+      charity: 'I’ve shared a little sweetness with {place}, in your name.',
     },
     handwriting: 'With a big hug.',
     prompts: [{ type: 'drawing', prompt: 'Doodle the two of you' }],

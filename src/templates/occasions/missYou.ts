@@ -17,7 +17,7 @@ export const WISH_YOU_WERE_HERE: Template = {
   },
   gift: {
     paperColor: 'yellow',
-    headline: 'Until I can take you myself',
+    headline: 'Until next time',
     bodies: {
       restaurant: 'Have a meal at {place} and pretend I’m there stealing a bite.',
       activity: 'Go to {place} for both of us, then tell me everything.',
@@ -39,7 +39,7 @@ export const SAME_MOON: Template = {
   },
   note: {
     paperColor: 'white',
-    headline: 'Far away, never far off',
+    headline: 'Across the miles',
     body: 'However many miles there are between us, you’re still the first person I want to tell things to.',
     prompts: [{ type: 'photo', prompt: 'The last time you were together' }],
   },

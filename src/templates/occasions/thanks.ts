@@ -17,7 +17,7 @@ export const THANKS_A_BUNCH: Template = {
   },
   gift: {
     paperColor: 'yellow',
-    headline: 'My turn to spoil you',
+    headline: 'Picked for you',
     bodies: {
       restaurant: 'Please have something delicious at {place}, with my thanks.',
       activity: 'Take some time for yourself at {place}, with my thanks.',
