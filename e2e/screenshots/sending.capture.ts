@@ -147,7 +147,7 @@ test('drafts', async ({ openApp }) => {
   await captureScreen(page, 'sending/review-conflict');
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
-  await page.getByRole('button', { name: /^For نور/ }).scrollIntoViewIfNeeded();
+  await expectText(page, /^Copy · /);
   await captureScreen(page, 'sending/drafts');
 });
 
