@@ -42,7 +42,7 @@ export function useBirthdayGifts(editor: ContactEditor): BirthdayGifts {
   function startBirthdayDraft(contact: ContactPublic): void {
     const [address] = listAddresses(contact);
     if (!address) {
-      const title = 'Where do we send it?';
+      const title = 'Phone or email?';
       editor.open({ title, contact, requiredDetail: 'address', onSaved: startBirthdayDraft });
     } else if (contact.birthday) {
       const recipient = createRecipient(contact.name, address);
