@@ -96,7 +96,7 @@ test('Home leads to a gift that is nearby', async ({ openApp }) => {
   const { recipient } = await createGift(DELI_ID);
   const page = await openApp(recipient, buildLocationOptions(NEARBY_POSITION));
 
-  await tapButton(page, /\$45 is waiting 400 m away/);
+  await tapButton(page, /\$45 is waiting 400\sm away/);
 
   await expectText(page, '205 East Houston Street');
 });

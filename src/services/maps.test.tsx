@@ -58,10 +58,10 @@ test('caches tiles on the device', async () => {
   expect(getProps(UrlTile).tileCachePath).toBe('file:///cache/map-tiles');
 });
 
-test('requests no tile beyond the coverage', async () => {
+test('requests no tile above the camera’s zoom', async () => {
   await renderTileMap();
 
-  expect(getProps(UrlTile).maximumNativeZ).toBe(11);
+  expect(getProps(UrlTile).maximumNativeZ).toBe(8);
 });
 
 test('puts the bottom edge of a marker on its coordinates', async () => {

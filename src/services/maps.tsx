@@ -65,7 +65,8 @@ function TileMap({ size, camera, coverage, tileUrlTemplate, markers }: TileMapPr
       <UrlTile
         urlTemplate={tileUrlTemplate}
         tileSize={coverage.tileSize}
-        maximumNativeZ={coverage.maxZoom}
+        // On a dense screen iOS requests a higher zoom, whose tiles may not fill the map.
+        maximumNativeZ={camera.zoom}
         tileCachePath={new Directory(Paths.cache, 'map-tiles').uri}
         tileCacheMaxAge={TILE_CACHE_MAX_AGE_SECONDS}
         shouldReplaceMapContent

@@ -13,13 +13,13 @@ test('measures across the antimeridian', () => {
 });
 
 test.each([
-  [2, 'metric', '10 m'],
-  [404, 'metric', '400 m'],
-  [998, 'metric', '1 km'],
-  [1640, 'metric', '1.6 km'],
-  [7_071_400, 'metric', '7,071 km'],
-  [40, 'us', '130 ft'],
-  [2000, 'uk', '1.2 mi'],
+  [2, 'metric', '10\u00a0m'],
+  [404, 'metric', '400\u00a0m'],
+  [998, 'metric', '1\u00a0km'],
+  [1640, 'metric', '1.6\u00a0km'],
+  [7_071_400, 'metric', '7,071\u00a0km'],
+  [40, 'us', '130\u00a0ft'],
+  [2000, 'uk', '1.2\u00a0mi'],
 ])('formats %d metres in the %s system as %s', (meters, system, expected) => {
   expect(formatDistance(meters, system)).toBe(expected);
 });

@@ -5,6 +5,7 @@ import type { Coordinates } from '@/services/location';
 const EARTH_RADIUS_METERS = 6_371_000;
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -34,9 +35,11 @@ export function formatDistance(
   if (measurementSystem === 'us' || measurementSystem === 'uk') {
     const miles = meters / METERS_PER_MILE;
     return miles < 0.1
-      ? `${roundToTens(meters / METERS_PER_FOOT)} ft`
-      : `${formatLargeUnits(miles)} mi`;
+      ? `${roundToTens(meters / METERS_PER_FOOT)}${NO_BREAK_SPACE}ft`
+      : `${formatLargeUnits(miles)}${NO_BREAK_SPACE}mi`;
   }
   const roundedMeters = roundToTens(meters);
-  return roundedMeters < 1000 ? `${roundedMeters} m` : `${formatLargeUnits(meters / 1000)} km`;
+  return roundedMeters < 1000
+    ? `${roundedMeters}${NO_BREAK_SPACE}m`
+    : `${formatLargeUnits(meters / 1000)}${NO_BREAK_SPACE}km`;
 }

@@ -25,6 +25,12 @@ test('draws a place that would cover the selected pin as a dot', () => {
   ]);
 });
 
+test('draws a place whose pin the top edge would clip as a dot', () => {
+  const markers = buildMarkers([{ ...buildPin(0), lat: 0.04 }], CAMERA, SIZE);
+
+  expect(markers).toMatchObject([{ size: DOT_SIZE }]);
+});
+
 test('omits a place outside the map', () => {
   expect(buildMarkers([buildPin(1)], CAMERA, SIZE)).toEqual([]);
 });

@@ -53,7 +53,7 @@ function buildMarker(pin: Pin, shape: 'pin' | 'dot'): MapMarker {
   };
 }
 
-/** Returns a marker for each pin in view. One that would cover a selected or earlier pin is a dot. */
+/** Returns a marker for each pin in view. One without room is a dot; the selected pin goes first. */
 export function buildMarkers(pins: Pin[], camera: Camera, size: Size): MapMarker[] {
   const pinsByPriority = [...pins].sort(
     (first, second) => Number(second.isSelected) - Number(first.isSelected),
@@ -66,9 +66,11 @@ export function buildMarkers(pins: Pin[], camera: Camera, size: Size): MapMarker
     if (!isInside(point, size)) {
       continue;
     }
-    const hasRoom = occupiedPoints.every(
-      ({ x, y }) => Math.hypot(x - point.x, y - point.y) >= MIN_PIN_SPACING_POINTS,
-    );
+    const hasRoom =
+      point.y >= PIN_SIZE.height &&
+      occupiedPoints.every(
+        ({ x, y }) => Math.hypot(x - point.x, y - point.y) >= MIN_PIN_SPACING_POINTS,
+      );
     if (hasRoom) {
       occupiedPoints.push(point);
     }

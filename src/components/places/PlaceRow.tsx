@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -48,7 +49,11 @@ export function PlaceRow({
             <IconTile icon={icon} tint={tint} />
           )
         }
-        action={<FavoriteButton place={place} />}
+        action={
+          <View style={styles.favorite}>
+            <FavoriteButton place={place} />
+          </View>
+        }
         isSelected={isSelected}
         onPress={onSelect}
       />
@@ -70,6 +75,7 @@ export function PlaceRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  favorite: { marginHorizontal: -spacing.sm },
   details: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { usePositionRequest } from '@/hooks/usePositionRequest';
 import { useSheet } from '@/hooks/useSheet';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
@@ -22,6 +23,7 @@ const ICON_SIZE = 20;
 export function PlaceSearchField({ search }: { search: PlaceSearch }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   const citySheet = useSheet();
   const { locateDevice, isLocating, failure } = usePositionRequest('approximate');
   const originName = search.origin?.name ?? 'Anywhere';
@@ -58,6 +60,7 @@ export function PlaceSearchField({ search }: { search: PlaceSearch }): ReactNode
     <>
       <SearchField
         label="Search places"
+        placeholder={isCompact ? 'Search' : 'Search places'}
         maxLength={MAX_PLACE_NAME_LENGTH}
         clearButtonMode="while-editing"
         value={search.text}

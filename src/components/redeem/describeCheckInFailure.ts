@@ -24,7 +24,7 @@ export function describeCheckInFailure(
     case 'imprecise':
       return {
         icon: 'locate-outline',
-        title: 'We can’t tell exactly where you are',
+        title: 'We can’t quite place you',
         subtitle: `Your phone is only sure to within ${formatDistance(failure.accuracyMeters)}. Turn on Precise Location for Pinpost, or step outside.`,
       };
     case 'denied':

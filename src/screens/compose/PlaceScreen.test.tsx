@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { addDraft, createDraft, selectDraft } from '@/store/slices/drafts';
 import { buildPlace } from '@test/factories/places';
@@ -127,6 +128,17 @@ describe('map', () => {
     await layOutMap();
 
     expect(services.maps.TileMap.mock.lastCall[0].camera.zoom).toBe(11);
+  });
+
+  test('gives its room to the results while the keyboard is open', async () => {
+    await jest.mocked(useKeyboardState).withImplementation(
+      (select) => select({ isVisible: true }),
+      async () => {
+        await renderPlaceStep();
+
+        expect(screen.queryByTestId('map')).toBeNull();
+      },
+    );
   });
 
   test('selects the row of a pressed pin', async () => {
