@@ -11,6 +11,7 @@ test('search', async ({ openApp }) => {
   }
   const page = await openApp(sender, { permissions: [] });
   await openPlaceStep(page);
+  await page.getByTestId('map').locator('img').first().waitFor();
   await captureScreen(page, 'places/start');
 
   await tapButton(page, /^Search area/);
