@@ -18,9 +18,11 @@ export async function captureScreen(page: Page, name: string) {
 
   for (const { viewport, insets, colorScheme } of VARIANTS) {
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    // A sheet reads the insets only when its container is resized, so they must apply first.
-    await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (await page.getByRole('dialog').count()) {
+      // A sheet reads the insets only when its container is resized, so they must apply first.
+      await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const TITLE_VARIANTS = { back: 'title', close: 'heading', root: 'display' } as const;
+// A longer title, or one beside a trailing control on a small phone, is set in a smaller size.
 const MAX_SHORT_TITLE_LENGTH = 20;
+const MAX_COMPACT_TITLE_LENGTH = 12;
 
 interface Props {
   title?: string;
@@ -29,7 +32,9 @@ export function Header({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const leaveScreen = onBack ?? (() => navigation.goBack());
-  const isTitleLong = variant === 'back' && title.length > MAX_SHORT_TITLE_LENGTH;
+  const maxLength =
+    useIsCompactScreen() && trailing ? MAX_COMPACT_TITLE_LENGTH : MAX_SHORT_TITLE_LENGTH;
+  const isTitleLong = variant === 'back' && title.length > maxLength;
 
   return (
     <View style={styles.header}>
