@@ -9,17 +9,18 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import Any
 
 HOST = "127.0.0.1"
 # PostgreSQL refuses to run as root, which is the default user in a container.
 SYSTEM_USER = "nobody" if os.geteuid() == 0 else None
 
 
-async def run_program(*arguments: object, **options: Any) -> str:
-    """Return the standard output. `options` are those of `subprocess.run`."""
+async def run_program(*arguments: object, cwd: Path | None = None, user: str | None = None) -> str:
+    """Return the standard output, or raise if the exit code is not 0."""
     command = [str(argument) for argument in arguments]
-    return await asyncio.to_thread(lambda: subprocess.check_output(command, text=True, **options))
+    return await asyncio.to_thread(
+        lambda: subprocess.check_output(command, text=True, cwd=cwd, user=user)
+    )
 
 
 @dataclass(frozen=True)
