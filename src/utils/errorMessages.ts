@@ -82,7 +82,7 @@ export function getErrorMessage(error: unknown): string {
     return message;
   }
   const delay = formatDistanceStrict(0, retryAfterSeconds * 1000, { roundingMethod: 'ceil' });
-  return `${message} Try again in ${delay}.`;
+  return `${message.replace(/\.$/, '')}. Try again in ${delay}.`;
 }
 
 export function getMessageForCode(code: ErrorCode | undefined): string {
