@@ -15,7 +15,7 @@ import { buildWaveform, convertDecibelsToLevel } from './audioLevels';
 
 const METERING_INTERVAL_MS = 100;
 
-export type RecordingState =
+type RecordingState =
   | { phase: 'idle' | 'starting' | 'failed' }
   | { phase: 'recording'; durationS: number; levels: number[] }
   | { phase: 'recorded'; media: LocalMedia };

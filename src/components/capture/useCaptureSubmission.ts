@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { SheetControlProps } from '@/components/ui/Sheet';
+import { SheetContext, type SheetControlProps } from '@/components/ui/Sheet';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { LocalMedia } from '@/store/slices/uploads';
 
 export interface CaptureSheetProps extends SheetControlProps {
@@ -16,30 +17,32 @@ export interface CaptureSubmission {
   errorMessage: string | null;
 }
 
-export function useCaptureSubmission({
-  isOpen,
-  onCapture,
-  onClose,
-}: CaptureSheetProps): CaptureSubmission {
+/** The caller must be a child of the sheet. */
+export function useCaptureSubmission({ onCapture, onClose }: CaptureSheetProps): CaptureSubmission {
   const [status, setStatus] = useState<'idle' | 'submitting' | 'failed'>('idle');
-  // The user can close the sheet while a large file is being converted or copied.
-  const isOpenRef = useRef(isOpen);
+  const isSheetOpenRef = useRequiredContext(SheetContext, 'SheetContext');
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
-    isOpenRef.current = isOpen;
+    isMountedRef.current = true;
     return () => {
-      isOpenRef.current = false;
+      isMountedRef.current = false;
     };
-  }, [isOpen]);
+  }, []);
+
+  /** The user can close the sheet while a large file is being converted or copied. */
+  function isCancelled(): boolean {
+    return !isMountedRef.current || !isSheetOpenRef.current;
+  }
 
   async function submitMedia(media: LocalMedia | Promise<LocalMedia>): Promise<void> {
-    if (!isOpenRef.current) {
+    if (isCancelled()) {
       return;
     }
     setStatus('submitting');
     try {
       await onCapture(await media);
-      if (isOpenRef.current) {
+      if (!isCancelled()) {
         onClose();
       }
     } catch {

@@ -22,12 +22,20 @@ async function loadBundledGif(asset: number): Promise<LocalMedia> {
 }
 
 export function GifSheet(props: CaptureSheetProps): ReactNode {
+  return (
+    <Sheet {...props} title="Add a GIF">
+      <GifPicker {...props} />
+    </Sheet>
+  );
+}
+
+function GifPicker(props: CaptureSheetProps): ReactNode {
   const styles = useStyles();
   const submission = useCaptureSubmission(props);
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Sheet {...props} title="Add a GIF">
+    <>
       <LibrarySource kind="gif" submission={submission} />
       <ErrorText message={submission.errorMessage} />
       <View style={styles.grid}>
@@ -45,7 +53,7 @@ export function GifSheet(props: CaptureSheetProps): ReactNode {
           </Touchable>
         ))}
       </View>
-    </Sheet>
+    </>
   );
 }
 

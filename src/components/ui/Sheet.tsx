@@ -5,12 +5,13 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {
-  type ComponentProps,
   createContext,
-  type PropsWithChildren,
-  type ReactNode,
   useEffect,
   useRef,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +24,11 @@ import { Text } from './Text';
 
 const LIST_SNAP_POINTS = ['92%'];
 
-export const IsInSheetContext = createContext(false);
+/**
+ * Whether the enclosing sheet is open, or null outside a sheet. It is a ref, because a closing
+ * sheet keeps its children mounted without rendering them again.
+ */
+export const SheetContext = createContext<RefObject<boolean> | null>(null);
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -84,7 +89,7 @@ export function Sheet({
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <IsInSheetContext value>{children}</IsInSheetContext>
+      <SheetContext value={isPresentedRef}>{children}</SheetContext>
     </View>
   );
 

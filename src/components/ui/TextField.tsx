@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import { CONTROL_HEIGHT, createStyles, fonts, radii, spacing, useTheme } from '@/theme';
 
 import { ErrorText } from './ErrorText';
-import { IsInSheetContext } from './Sheet';
+import { SheetContext } from './Sheet';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -33,7 +33,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { SheetTextInput } = useServices();
-  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const Input = use(SheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
   return (
