@@ -9,6 +9,8 @@ import { useAppSelector } from '@/store/hooks';
 import { selectDraftMedia } from '@/store/slices/drafts';
 import { selectUpload } from '@/store/slices/uploads';
 
+import { useLocalFileUri } from './useLocalFileUri';
+
 /** Each source keeps its identity between renders. */
 export interface ResolvedMedia {
   /** For audio and video on the server, null in the first render. */
@@ -24,12 +26,9 @@ export interface ResolvedMedia {
 /** iOS players choose a decoder by the URL's extension. */
 const PLAYER_EXTENSIONS: Partial<Record<MediaKind, string>> = { audio: 'm4a', video: 'mp4' };
 
-function useFileSource(path: string | undefined): MediaSource | null {
-  const { files } = useServices();
-  return useMemo(() => {
-    const uri = path && files.getUri(path);
-    return uri ? { uri } : null;
-  }, [files, path]);
+function useFileSource(mediaId: string): MediaSource | null {
+  const uri = useLocalFileUri(mediaId);
+  return useMemo(() => (uri ? { uri } : null), [uri]);
 }
 
 function useServerSource(path: string): MediaSource {
@@ -64,7 +63,7 @@ export function useMedia(mediaId: string, serverMedia?: MediaPublic | null): Res
   const media = serverMedia ?? upload ?? draftMedia;
   const playerExtension = media && PLAYER_EXTENSIONS[media.kind];
 
-  const fileSource = useFileSource(upload?.path);
+  const fileSource = useFileSource(mediaId);
   const serverSource = useServerSource(playerExtension ? `${mediaId}.${playerExtension}` : mediaId);
   const serverThumbnail = useServerSource(`${mediaId}/thumbnail`);
   const playerSource = usePlayerSource(playerExtension && !fileSource ? serverSource : null);

@@ -9,11 +9,11 @@ interface RefreshProps {
 export function usePullToRefresh(refetch: (() => unknown) | undefined): RefreshProps {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function handleRefresh(): Promise<void> {
+  async function refetchWithSpinner(): Promise<void> {
     setIsRefreshing(true);
     await refetch?.();
     setIsRefreshing(false);
   }
 
-  return { refreshing: isRefreshing, onRefresh: handleRefresh };
+  return { refreshing: isRefreshing, onRefresh: refetchWithSpinner };
 }

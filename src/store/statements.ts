@@ -1,4 +1,5 @@
 import { signOut } from '@/session/actions';
+import { getAuthorizationHeaders } from '@/store/api/base';
 
 import type { AppThunk, StartListening } from './types';
 
@@ -7,7 +8,7 @@ export function shareStatement(month: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { services, session }) =>
     services.documents.sharePdf({
       url: `${services.apiUrl}/wallet/statements/${month}`,
-      headers: { Authorization: `Bearer ${session?.token}` },
+      headers: getAuthorizationHeaders(session),
       fileName: `pinpost-statement-${month}.pdf`,
     });
 }

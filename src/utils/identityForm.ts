@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { isFuture } from 'date-fns/isFuture';
-import { type input, minLength, object, pipe, refine, string, transform, trim } from 'zod/mini';
+import { type input, minLength, object, pipe, string, transform, trim } from 'zod/mini';
 
 import type { IdentityCheckSummary } from '@/store/api/generated';
 
-import { countCodePoints } from './text';
+import { limitCodePoints } from './formFields';
 import { legalNameField } from './walletFields';
 
 const MAX_ADDRESS_LENGTH = 300;
@@ -34,10 +34,7 @@ export const identitySchema = object({
   address: string().check(
     trim(),
     minLength(1, 'Enter your home address.'),
-    refine(
-      (address) => countCodePoints(address) <= MAX_ADDRESS_LENGTH,
-      `Use at most ${MAX_ADDRESS_LENGTH} characters.`,
-    ),
+    limitCodePoints(MAX_ADDRESS_LENGTH),
   ),
   photoUri: string().check(minLength(1, 'Add a photo of your ID.')),
 });

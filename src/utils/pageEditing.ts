@@ -6,7 +6,7 @@ import type { BlockType, PaperColor } from '@/store/api/generated';
 import type { DraftBlock, DraftPage } from '@/store/slices/drafts';
 
 export const MAX_PAGE_COUNT = 10;
-export const MAX_BLOCKS_PER_PAGE = 12;
+const MAX_BLOCKS_PER_PAGE = 12;
 
 const NEXT_PAPER_COLORS: Record<PaperColor, PaperColor> = {
   orange: 'blue',

@@ -11,8 +11,8 @@ import {
   type ZodMiniType,
 } from 'zod/mini';
 
+import { limitCodePoints } from './formFields';
 import { formatCents, formatCentsShort, parseAmountCents } from './money';
-import { countCodePoints } from './text';
 
 export const MIN_GIFT_CENTS = 500;
 export const MAX_GIFT_CENTS = 50_000;
@@ -47,10 +47,7 @@ export function createWithdrawalAmountField(balanceCents: number): ZodMiniType<n
 export const legalNameField = string().check(
   trim(),
   refine((name) => name !== '', 'Enter your full legal name.'),
-  refine(
-    (name) => countCodePoints(name) <= MAX_LEGAL_NAME_LENGTH,
-    `Use at most ${MAX_LEGAL_NAME_LENGTH} characters.`,
-  ),
+  limitCodePoints(MAX_LEGAL_NAME_LENGTH),
 );
 
 export const debitConsentField = boolean().check(

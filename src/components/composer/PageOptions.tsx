@@ -26,7 +26,7 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
   const isOnlyPage = pages.length === 1;
   const isCardFull = pages.length === MAX_PAGE_COUNT;
 
-  function closeAfter(action: () => void): void {
+  function runActionAndClose(action: () => void): void {
     action();
     sheet.close();
   }
@@ -83,7 +83,7 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
             label="Duplicate"
             aria-label="Duplicate page"
             disabled={isCardFull}
-            onPress={() => closeAfter(editor.duplicatePage)}
+            onPress={() => runActionAndClose(editor.duplicatePage)}
           />
           <ToolbarButton
             icon="trash-outline"
@@ -91,7 +91,7 @@ export function PageOptions({ editor }: { editor: CardEditor }): ReactNode {
             label="Delete"
             aria-label="Delete page"
             disabled={isOnlyPage}
-            onPress={() => closeAfter(editor.deletePage)}
+            onPress={() => runActionAndClose(editor.deletePage)}
           />
         </Toolbar>
         <Text variant="secondary" align="center">

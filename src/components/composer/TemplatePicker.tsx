@@ -20,7 +20,7 @@ interface Props extends SheetControlProps {
 
 /** Applies a template to a blank card at once. Otherwise asks whether to add or to replace. */
 export function TemplatePicker({ draft, editor, ...sheetProps }: Props): ReactNode {
-  const question = useSheet();
+  const confirmationSheet = useSheet();
   const [choice, setChoice] = useState({ templateId: '', pages: [] as DraftPage[] });
   const addedPages = formatCount(choice.pages.length, 'page');
   const canAppend = draft.pages.length + choice.pages.length <= MAX_PAGE_COUNT;
@@ -29,21 +29,21 @@ export function TemplatePicker({ draft, editor, ...sheetProps }: Props): ReactNo
     const pages = createPagesFromTemplate(template, draft);
     if (hasContent(draft.pages)) {
       setChoice({ templateId: template.id, pages });
-      question.open();
+      confirmationSheet.open();
     } else {
       editor.replaceWithTemplate(template.id, pages);
     }
   }
 
   function applyChoice(apply: CardEditor['appendTemplate']): void {
-    question.close();
+    confirmationSheet.close();
     apply(choice.templateId, choice.pages);
   }
 
   return (
     <>
       <TemplateSheet {...sheetProps} onSelect={selectTemplate} />
-      <Sheet {...question.props} title="Keep what you made?">
+      <Sheet {...confirmationSheet.props} title="Keep what you made?">
         <Text color="textSecondary">
           {canAppend
             ? `This template has ${addedPages}. They can follow your own, or take their place.`

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Draft } from '@/store/slices/drafts';
-
-const MINUTE_MS = 60_000;
 
 /** "Saved just now" or "Saved 5 min ago". Each edit is stored on the phone as it is made. */
 export function useSaveStatus({ isEdited, updatedAt }: Draft): string {
@@ -12,7 +11,7 @@ export function useSaveStatus({ isEdited, updatedAt }: Draft): string {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const interval = setInterval(() => setNow(Date.now()), MINUTE_MS);
+    const interval = setInterval(() => setNow(Date.now()), millisecondsInMinute);
     return () => clearInterval(interval);
   }, []);
 
@@ -22,7 +21,7 @@ export function useSaveStatus({ isEdited, updatedAt }: Draft): string {
   if (!isOnline) {
     return 'Saved offline';
   }
-  return now - updatedAt < MINUTE_MS
+  return now - updatedAt < millisecondsInMinute
     ? 'Saved just now'
     : `Saved ${formatDistanceStrict(updatedAt, now).replace(/minutes?/, 'min')} ago`;
 }

@@ -1,24 +1,12 @@
-import { NEVER, nullable, pipe, refine, string, transform, type ZodMiniType } from 'zod/mini';
+import { NEVER, pipe, refine, string, transform, type ZodMiniType } from 'zod/mini';
 
 import type { Profile } from '@/store/api/generated';
 import { getUserRegion, isEmailAddress, isOwnAddress, parseAddress } from '@/utils/addresses';
 import { parseBirthday } from '@/utils/birthdayInput';
 import { getMessageForCode } from '@/utils/errorMessages';
 import { INVALID_EMAIL_MESSAGE } from '@/utils/formFields';
-import { removeInvisibleCharacters } from '@/utils/text';
 
 export const OWN_ADDRESS_MESSAGE = getMessageForCode('self_recipient');
-
-/** Parses blank text as null, and any other text with `field`. */
-export function allowBlank<Output>(
-  field: ZodMiniType<Output, string>,
-): ZodMiniType<Output | null, string> {
-  const blankAsNull = pipe(
-    string(),
-    transform((text) => (removeInvisibleCharacters(text).trim() === '' ? null : text)),
-  );
-  return pipe(blankAsNull, nullable(field));
-}
 
 function describeInvalidAddress(text: string): string {
   if (isEmailAddress(text)) {

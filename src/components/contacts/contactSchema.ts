@@ -3,10 +3,10 @@ import { object, refine, type ZodMiniType } from 'zod/mini';
 import type { ContactPublic, ContactUpdate, Profile } from '@/store/api/generated';
 import { isEmailAddress } from '@/utils/addresses';
 import { formatBirthday } from '@/utils/birthdays';
-import { emailField, nameField } from '@/utils/formFields';
+import { allowBlank, emailField, nameField } from '@/utils/formFields';
 import { formatPhone } from '@/utils/phone';
 
-import { allowBlank, birthdayField, createAddressField } from './contactFields';
+import { birthdayField, createAddressField } from './contactFields';
 
 /** What a contact needs besides its name. `address` is a phone number or an e-mail address. */
 export type RequiredDetail = 'address' | 'birthday';

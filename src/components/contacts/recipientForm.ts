@@ -2,10 +2,10 @@ import { object, pipe, transform, type ZodMiniType } from 'zod/mini';
 
 import type { Profile } from '@/store/api/generated';
 import { createRecipient } from '@/utils/addresses';
-import { nameField } from '@/utils/formFields';
+import { allowBlank, nameField } from '@/utils/formFields';
 import type { Recipient } from '@/utils/recipients';
 
-import { allowBlank, createAddressField } from './contactFields';
+import { createAddressField } from './contactFields';
 
 interface RecipientValues {
   address: string;

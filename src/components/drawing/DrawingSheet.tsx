@@ -12,9 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/services/ServicesContext';
-import { useAppSelector } from '@/store/hooks';
-import { selectUpload } from '@/store/slices/uploads';
+import { useLocalFileUri } from '@/hooks/useLocalFileUri';
 import { OUTLINE_WIDTH, SCREEN_MARGIN } from '@/theme';
 
 import { BrushPicker } from './BrushPicker';
@@ -48,13 +46,6 @@ function useCanvasSize(): number {
     width - 2 * (SCREEN_MARGIN + OUTLINE_WIDTH),
     height - insets.top - insets.bottom - CONTROLS_HEIGHT,
   );
-}
-
-/** Returns null if the media was added on another device. */
-function useLocalFileUri(mediaId: string | null | undefined): string | null {
-  const { files } = useServices();
-  const path = useAppSelector((state) => mediaId && selectUpload(state, mediaId)?.path);
-  return path ? files.getUri(path) : null;
 }
 
 function DrawingEditor({ paperFill, baseMediaId, ...sheetProps }: Props): ReactNode {

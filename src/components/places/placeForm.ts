@@ -2,7 +2,6 @@ import {
   custom,
   enum as enumOf,
   type infer as Infer,
-  maxLength,
   minLength,
   object,
   refine,
@@ -12,6 +11,7 @@ import {
 
 import type { CityPublic } from '@/store/api/generated';
 import { containsLink, parseCoordinates } from '@/utils/coordinates';
+import { limitCodePoints } from '@/utils/formFields';
 import { MAX_PLACE_NAME_LENGTH } from '@/utils/places';
 
 const MAX_ADDRESS_LENGTH = 300;
@@ -20,13 +20,10 @@ const placeFields = object({
   name: string().check(
     trim(),
     minLength(1, 'Enter the place’s name.'),
-    maxLength(MAX_PLACE_NAME_LENGTH, `Use at most ${MAX_PLACE_NAME_LENGTH} characters.`),
+    limitCodePoints(MAX_PLACE_NAME_LENGTH),
   ),
   category: enumOf(['restaurant', 'activity']),
-  address: string().check(
-    trim(),
-    maxLength(MAX_ADDRESS_LENGTH, `Use at most ${MAX_ADDRESS_LENGTH} characters.`),
-  ),
+  address: string().check(trim(), limitCodePoints(MAX_ADDRESS_LENGTH)),
   locationSource: enumOf(['city', 'pasted', 'device']),
   city: custom<CityPublic | null>(),
   pastedLocation: string(),

@@ -16,6 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ReportReason } from '@/store/api/generated';
 import { useCreateReportMutation } from '@/store/api/safety';
 import { spacing } from '@/theme';
+import { limitCodePoints } from '@/utils/formFields';
 
 const MAX_DETAILS_LENGTH = 1000;
 
@@ -30,7 +31,7 @@ const REASONS = Object.keys(REASON_LABELS) as ReportReason[];
 
 const reportSchema = object({
   reason: literal(REASONS, 'Choose a reason.'),
-  details: string().check(trim()),
+  details: string().check(trim(), limitCodePoints(MAX_DETAILS_LENGTH)),
 });
 
 interface Props {
@@ -85,7 +86,6 @@ export function ReportForm({ dropId, replyId, onSent }: Props): ReactNode {
         name="details"
         label="Anything to add? (optional)"
         multiline
-        maxLength={MAX_DETAILS_LENGTH}
       />
       <RequestError error={error} />
       <Button label="Send report" isLoading={isLoading} onPress={submitReport} />

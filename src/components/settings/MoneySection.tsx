@@ -17,10 +17,9 @@ const IDENTITY_STATUS_LABELS: Record<KycStatus, string> = {
 };
 
 function describeBankLinks(bankLinks: BankLinkPublic[]): string {
-  const activeLinks = bankLinks.filter((link) => link.status === 'active');
-  return activeLinks.length > 1
-    ? `${activeLinks.length} linked`
-    : (activeLinks[0]?.institutionName ?? 'None linked');
+  return bankLinks.length > 1
+    ? `${bankLinks.length} linked`
+    : (bankLinks[0]?.institutionName ?? 'None linked');
 }
 
 export function MoneySection(): ReactNode {

@@ -15,14 +15,14 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactNode {
   const hasUnsyncedWork = useAppSelector(selectHasUnsyncedWork);
   const [revokeAllSessions, { isLoading, error }] = useRevokeAllSessionsMutation();
 
-  function signOutHere(): void {
+  function signOutThisDevice(): void {
     dispatch(signOut({ isForced: false }));
   }
 
-  async function signOutEverywhere(): Promise<void> {
+  async function signOutAllDevices(): Promise<void> {
     const result = await revokeAllSessions();
     if (!result.error) {
-      signOutHere();
+      signOutThisDevice();
     }
   }
 
@@ -44,13 +44,13 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactNode {
         label="Sign out of this phone"
         variant={hasUnsyncedWork ? 'danger' : 'accent'}
         disabled={isLoading}
-        onPress={signOutHere}
+        onPress={signOutThisDevice}
       />
       <Button
         label="Sign out everywhere"
         variant={hasUnsyncedWork ? 'danger' : 'outline'}
         isLoading={isLoading}
-        onPress={signOutEverywhere}
+        onPress={signOutAllDevices}
       />
     </Sheet>
   );

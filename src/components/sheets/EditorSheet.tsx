@@ -43,18 +43,18 @@ export function EditorSheet({
   children,
 }: Props): ReactNode {
   const hasUnsavedWorkRef = useRef(false);
-  const confirmation = useSheet();
+  const confirmationSheet = useSheet();
 
   function requestClose(): void {
     if (hasUnsavedWorkRef.current) {
-      confirmation.open();
+      confirmationSheet.open();
     } else {
       onClose();
     }
   }
 
   function discardWork(): void {
-    confirmation.close();
+    confirmationSheet.close();
     onClose();
   }
 
@@ -64,7 +64,7 @@ export function EditorSheet({
         <UnsavedWorkContext value={hasUnsavedWorkRef}>{children}</UnsavedWorkContext>
       </Sheet>
       <ConfirmationSheet
-        {...confirmation.props}
+        {...confirmationSheet.props}
         title={discardTitle}
         message={discardMessage}
         confirmLabel="Discard"

@@ -15,7 +15,7 @@ import { formatDay, formatDayAndTime } from '@/utils/dates';
 import { formatCents, formatSignedCents } from '@/utils/money';
 import { formatTransferMethod, getFailureMessage, hasTransferFailed } from '@/utils/transfers';
 
-import { ReceiptRow } from './ReceiptRow';
+import { KeyValueRow } from './KeyValueRow';
 import {
   getDisplayStatus,
   getTransactionAppearance,
@@ -44,19 +44,19 @@ export function TransactionSheet({ transaction, ...sheetProps }: Props): ReactNo
         <Stamp icon={icon} tint="surface" width={56} />
       </Card>
       <ListCard>
-        <ReceiptRow label="Date" value={formatDayAndTime(settledAt ?? createdAt)} />
-        {gift?.placeName ? <ReceiptRow label="Place" value={gift.placeName} /> : null}
+        <KeyValueRow label="Date" value={formatDayAndTime(settledAt ?? createdAt)} />
+        {gift?.placeName ? <KeyValueRow label="Place" value={gift.placeName} /> : null}
         {gift?.refundReason && (
-          <ReceiptRow label="Reason" value={REFUND_LABELS[gift.refundReason]} />
+          <KeyValueRow label="Reason" value={REFUND_LABELS[gift.refundReason]} />
         )}
-        {transfer && <ReceiptRow label="Method" value={formatTransferMethod(transfer)} />}
+        {transfer && <KeyValueRow label="Method" value={formatTransferMethod(transfer)} />}
         {transfer?.expectedAt ? (
-          <ReceiptRow label="Expected" value={formatDay(transfer.expectedAt)} />
+          <KeyValueRow label="Expected" value={formatDay(transfer.expectedAt)} />
         ) : null}
         {transfer && hasTransferFailed(transfer) && (
-          <ReceiptRow label="Reason" value={getFailureMessage(transfer)} />
+          <KeyValueRow label="Reason" value={getFailureMessage(transfer)} />
         )}
-        <ReceiptRow label="Reference" value={transaction.ref} />
+        <KeyValueRow label="Reference" value={transaction.ref} />
       </ListCard>
       {dropId ? (
         <Button

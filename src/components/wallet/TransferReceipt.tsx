@@ -15,7 +15,7 @@ import { formatDayAndTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { formatTransferMethod, hasTransferFailed } from '@/utils/transfers';
 
-import { ReceiptRow } from './ReceiptRow';
+import { KeyValueRow } from './KeyValueRow';
 import { describeTransferOutcome } from './transferOutcome';
 
 interface Props {
@@ -67,10 +67,10 @@ export function TransferReceipt({
         <Text>{message}</Text>
       </Card>
       <ListCard>
-        <ReceiptRow label={isTopup ? 'From' : 'To'} value={formatTransferMethod(transfer)} />
-        <ReceiptRow label="Date" value={formatDayAndTime(transfer.createdAt)} />
-        <ReceiptRow label="Fee" value="None" />
-        <ReceiptRow label="Wallet balance" value={formatCents(balanceCents)} />
+        <KeyValueRow label={isTopup ? 'From' : 'To'} value={formatTransferMethod(transfer)} />
+        <KeyValueRow label="Date" value={formatDayAndTime(transfer.createdAt)} />
+        <KeyValueRow label="Fee" value="None" />
+        <KeyValueRow label="Wallet balance" value={formatCents(balanceCents)} />
       </ListCard>
     </Screen>
   );

@@ -46,6 +46,16 @@ describe('Drop detail', () => {
     expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(drop.inviteUrl));
   });
 
+  test('refuses report details over 1,000 characters', async () => {
+    await renderDropScreen('DropDetail', buildReceivedDrop());
+    await pressButton('Report or block');
+    await pressButton(/Report this Drop/);
+    await fillField('Anything to add? (optional)', 'a'.repeat(1001));
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Use at most 1,000 characters.')).toBeVisible();
+  });
+
   test('a wrong number leads to the Recipient step of a copy', async () => {
     mockServer.setResponse('POST /drops/:id/copy', ({ body }) =>
       buildSentDrop({ id: body.id, status: 'draft', recipientPhone: null }),

@@ -29,7 +29,7 @@ interface Props {
 export function LockScreen({ settings: { pinLength, isBiometricsEnabled } }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactScreen();
-  const forgotSheet = useSheet();
+  const forgotPinSheet = useSheet();
   const biometricsMethod = useBiometricsMethod();
   const { data: profile } = profileApi.endpoints.getProfile.useQueryState();
   const { dotsProps, keypadProps } = useCurrentPinInput(pinLength, () => dispatch(unlockApp()));
@@ -58,7 +58,12 @@ export function LockScreen({ settings: { pinLength, isBiometricsEnabled } }: Pro
   return (
     <Screen
       footer={
-        <Button label="Forgot your PIN?" variant="link" size="small" onPress={forgotSheet.open} />
+        <Button
+          label="Forgot your PIN?"
+          variant="link"
+          size="small"
+          onPress={forgotPinSheet.open}
+        />
       }
     >
       <View style={styles.prompt}>
@@ -84,7 +89,7 @@ export function LockScreen({ settings: { pinLength, isBiometricsEnabled } }: Pro
         <Keypad {...keypadProps} extraKey={biometricsKey} />
       </View>
       <ConfirmationSheet
-        {...forgotSheet.props}
+        {...forgotPinSheet.props}
         title="Forgot your PIN?"
         message="Sign out, then sign in again with a code that we text you. Your wallet, Drops and drafts will be waiting."
         confirmLabel="Sign out"

@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { nullable, object, pipe, string, transform } from 'zod/mini';
+import { object } from 'zod/mini';
 
 import { EmailCodeStep } from '@/components/settings/EmailCodeStep';
 import { LockSection } from '@/components/settings/LockSection';
@@ -20,18 +20,9 @@ import { useProfile } from '@/session/ProfileContext';
 import { useGetInviteQuery } from '@/store/api/account';
 import type { Invite } from '@/store/api/generated';
 import { useUpdateProfileMutation } from '@/store/api/profile';
-import { emailField, nameField } from '@/utils/formFields';
+import { allowBlank, emailField, nameField } from '@/utils/formFields';
 
-const profileSchema = object({
-  displayName: nameField,
-  email: pipe(
-    pipe(
-      string(),
-      transform((text) => text.trim() || null),
-    ),
-    nullable(emailField),
-  ),
-});
+const profileSchema = object({ displayName: nameField, email: allowBlank(emailField) });
 
 function getEmailHint(invite: Invite | undefined): string {
   return invite?.addressKind === 'email' && !invite.role

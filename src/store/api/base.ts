@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit/query/react';
 
 import { signOut } from '@/session/actions';
+import type { Session } from '@/session/sessionStorage';
 import type { StoreDependencies } from '@/store/dependencies';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -17,6 +18,10 @@ function serializeParams(params: Record<string, unknown>): string {
     [value ?? []].flat().map((element) => [name, String(element)]),
   );
   return new URLSearchParams(entries).toString();
+}
+
+export function getAuthorizationHeaders(session: Session | null): Record<string, string> {
+  return session ? { Authorization: `Bearer ${session.token}` } : {};
 }
 
 const sendRequest: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
@@ -30,8 +35,8 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async 
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: serializeParams,
     prepareHeaders(headers) {
-      if (session) {
-        headers.set('Authorization', `Bearer ${session.token}`);
+      for (const [name, value] of Object.entries(getAuthorizationHeaders(session))) {
+        headers.set(name, value);
       }
     },
   })(request, queryApi, extraOptions);

@@ -3,7 +3,7 @@ import { generatedApi, type SubmitIdentityCheckApiArg } from './generated';
 /** The request carries a photo, which a slow connection cannot send in the usual 15 seconds. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-export const identityApi = generatedApi.enhanceEndpoints({
+const identityApi = generatedApi.enhanceEndpoints({
   endpoints: {
     submitIdentityCheck: {
       query({ identityCheckForm }: SubmitIdentityCheckApiArg) {

@@ -1,6 +1,7 @@
 import type { MediaSource } from '@/services/mediaSources';
 import type { StoreDependencies } from '@/store/dependencies';
 
+import { getAuthorizationHeaders } from './base';
 import { generatedApi } from './generated';
 
 export const mediaApi = generatedApi;
@@ -12,5 +13,5 @@ export function getServerSource(
 ): MediaSource {
   const uri = `${services.apiUrl}/media/${path}`;
   // The key omits the token, and equals the one under which Image.prefetch stores the file.
-  return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${session?.token}` } };
+  return { uri, cacheKey: uri, headers: getAuthorizationHeaders(session) };
 }

@@ -5,7 +5,7 @@ import {
 } from './generated';
 import { CURSOR_PAGINATION } from './pagination';
 
-export const walletApi = generatedApi
+const walletApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       // Nothing changes until the session is completed.

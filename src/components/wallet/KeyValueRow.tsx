@@ -9,7 +9,7 @@ interface Props {
   value: string;
 }
 
-export function ReceiptRow({ label, value }: Props): ReactNode {
+export function KeyValueRow({ label, value }: Props): ReactNode {
   return (
     <View accessible style={styles.row}>
       <Text variant="secondary">{label}</Text>
