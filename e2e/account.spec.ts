@@ -9,12 +9,12 @@ import {
   tapTab,
 } from './support/actions';
 import {
-  callApi,
   createDraft,
   createOpenedDrop,
   createRecipient,
   createSender,
   createSentDrop,
+  listItems,
   readLatestCode,
 } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -73,7 +73,7 @@ test('a Drop to an e-mail address reaches who verifies it, not who only types it
   await fillField(ownerPage, '6-digit code', await readLatestCode('test@example.com'));
 
   await expectText(ownerPage, 'Sam sent you a Drop');
-  expect((await callApi(unverifiedUser, 'GET', '/drops?role=recipient')).items).toEqual([]);
+  expect(await listItems(unverifiedUser, '/drops?role=recipient')).toEqual([]);
 });
 
 test('an invite link survives sign-in, the lock and profile setup, and opens once', async ({
@@ -119,18 +119,26 @@ test('a second account on the same phone sees nothing of the first', async ({ op
   expect(storedData).not.toMatch(new RegExp(`${firstUser.id}|${firstUser.token}|Ottilie`));
 });
 
-test('a sender reports, blocks and unblocks a recipient', async ({ openApp }) => {
+async function openSafetySheet(openApp) {
   const sender = await createSender();
   const drop = await createOpenedDrop(sender, await createRecipient());
   const page = await openApp(sender, { path: `/d/${drop.id}` });
-
   await tapButton(page, /Report or block/);
+  return page;
+}
+
+test('a sender reports a recipient', async ({ openApp }) => {
+  const page = await openSafetySheet(openApp);
+
   await tapButton(page, /Report Maya/);
   await page.getByRole('radio', { name: 'Spam' }).click();
   await tapButton(page, 'Send report');
   await expectText(page, 'Report sent');
+});
 
-  await tapButton(page, /Report or block/);
+test('a sender can undo a block', async ({ openApp }) => {
+  const page = await openSafetySheet(openApp);
+
   await tapButton(page, /Block Maya/);
   await tapButton(page, 'Block');
   await expectText(page, 'Maya is blocked');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expectText, tapButton } from './support/actions';
+import { closeSheet, expectText, tapButton, waitForSheetsToClose } from './support/actions';
 import { callApi, createRecipient, createSender } from './support/api';
 import {
   addAudio,
@@ -11,12 +11,10 @@ import {
   addText,
   addVideo,
   CAPTURE_OPTIONS,
-  closeSheet,
   createBlankDraft,
   drawStroke,
   openDraft,
   selectPage,
-  waitForSheetsToClose,
 } from './support/composer';
 import { openReceivedDrop } from './support/drops';
 import { expect, test } from './support/fixtures';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Request } from '@playwright/test';
 
 import { expectText, tapButton } from './support/actions';
-import { callApi, createDraft, createSender, type TestUser } from './support/api';
+import { callApi, createDraft, createSender, listItems, type TestUser } from './support/api';
 import { addText, addVideo, createBlankDraft, openDraft } from './support/composer';
 import { expect, test } from './support/fixtures';
 import { openReview, sendReviewedDrop } from './support/review';
@@ -16,7 +16,7 @@ function isUploadRequest(request: Request) {
 
 /** Returns the text of each server draft's first block, in alphabetical order. */
 async function listDraftTexts(user: TestUser) {
-  const { items } = await callApi(user, 'GET', '/drops?role=sender&status=draft');
+  const items = await listItems(user, '/drops?role=sender&status=draft');
   const drafts = await Promise.all(items.map(({ id }) => callApi(user, 'GET', `/drops/${id}`)));
   return drafts.map((draft) => draft.pages[0].blocks[0]?.text).sort();
 }

@@ -1,3 +1,5 @@
+import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
+
 import { expectText, tapButton, tapTab } from './support/actions';
 import {
   advanceServerClock,
@@ -7,10 +9,8 @@ import {
   createSentDrop,
   listMessages,
 } from './support/api';
-import { openSentDrop } from './support/drops';
+import { openSentDrop, openYourCards } from './support/drops';
 import { expect, test } from './support/fixtures';
-
-const SECONDS_PER_DAY = 86_400;
 
 test('acceptance check 11: cancelling an unopened Drop refunds it', async ({ openApp }) => {
   const sender = await createSender();
@@ -32,14 +32,13 @@ test('a gift that expires in 30 days is announced and marked', async ({ openApp 
   const recipient = await createRecipient();
   const { expiresAt } = await createOpenedDrop(await createSender(), recipient);
 
-  await advanceServerClock(335 * SECONDS_PER_DAY);
+  await advanceServerClock(335 * secondsInDay);
 
   await expect
     .poll(() => listMessages(recipient.phone))
     .toContainEqual(expect.stringMatching(/expires/));
   const page = await openApp(recipient);
-  await page.clock.setSystemTime(Date.parse(expiresAt) - 30 * SECONDS_PER_DAY * 1000);
-  await tapTab(page, 'Activity');
-  await tapTab(page, 'Your Cards');
+  await page.clock.setSystemTime(Date.parse(expiresAt) - 30 * millisecondsInDay);
+  await openYourCards(page);
   await expectText(page, /days left/);
 });

@@ -2,14 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 import { expectText, fillField, getVisibleText, tapButton } from './support/actions';
-import {
-  callApi,
-  createRecipient,
-  createSender,
-  createSentDrop,
-  DELI_ID,
-  type TestUser,
-} from './support/api';
+import { createRecipient, createSender, createSentDrop, DELI_ID, listItems } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   chooseTypedRecipient,
@@ -17,10 +10,6 @@ import {
   createContact,
   openContacts,
 } from './support/recipients';
-
-async function listItems(user: TestUser, path: string) {
-  return (await callApi(user, 'GET', path)).items;
-}
 
 test('acceptance check 12: with contacts denied, the picker is hidden and typing works', async ({
   openApp,

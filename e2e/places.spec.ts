@@ -1,8 +1,8 @@
-import { expectText, fillField, tapButton, tapTab } from './support/actions';
-import { callApi, createRecipient, createSender, JAZZ_CLUB_ID } from './support/api';
+import { expectText, fillField, restartOffline, tapButton, tapTab } from './support/actions';
+import { callApi, createRecipient, createSender, JAZZ_CLUB_ID, listItems } from './support/api';
 import { addText } from './support/composer';
 import { expect, test } from './support/fixtures';
-import { chooseCity, openPlaceStep, restartOffline } from './support/places';
+import { chooseCity, openPlaceStep } from './support/places';
 
 function getPlaceRows(page, category = /Restaurant|Activity|Charity/) {
   return page.getByRole('button', { name: new RegExp(`, (${category.source}), `) });
@@ -77,8 +77,7 @@ test('a gift is sent to a village restaurant that is in no dataset', async ({ op
   await tapButton(page, /^Send \$25/);
   await expectText(page, 'Done');
 
-  const { items } = await callApi(recipient, 'GET', '/drops?role=recipient');
-  expect(items).toMatchObject([
+  expect(await listItems(recipient, '/drops?role=recipient')).toMatchObject([
     { place: { name: 'Trattoria Nonna Rosina', city: 'Castelmezzano' } },
   ]);
 });

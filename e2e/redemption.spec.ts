@@ -1,4 +1,4 @@
-import { expectText, fillField, tapButton } from './support/actions';
+import { expectText, fillField, restartOffline, tapButton } from './support/actions';
 import {
   callApi,
   createOpenedDrop,
@@ -15,7 +15,6 @@ import {
   DISTANT_POSITION,
   NEARBY_POSITION,
   openRedeemScreen,
-  restartOffline,
 } from './support/places';
 
 async function createGift(placeId: string) {

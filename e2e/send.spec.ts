@@ -1,27 +1,26 @@
-import { expectText, fillField, tapButton, tapTab } from './support/actions';
+import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
+
+import { expectText, fillField, tapButton, tapTab, waitForSheetsToClose } from './support/actions';
 import {
   advanceServerClock,
-  callApi,
   createDraft,
   createRecipient,
   createSender,
+  listItems,
   type TestUser,
 } from './support/api';
-import { waitForSheetsToClose } from './support/composer';
 import { expect, test } from './support/fixtures';
 import { decideIdentityCheck, fillIdentityForm, submitIdentityForm } from './support/identity';
 import { fillDeliveryTime, openReview, SEND_URL, sendReviewedDrop } from './support/review';
 import { addFundsByCard } from './support/wallet';
 
-const DAY_SECONDS = 86_400;
-
 async function listHoldAmounts(user: TestUser) {
-  const { items } = await callApi(user, 'GET', '/wallet/transactions?type=gift_hold');
-  return items.map((transaction) => transaction.amountCents);
+  const holds = await listItems(user, '/wallet/transactions?type=gift_hold');
+  return holds.map((hold) => hold.amountCents);
 }
 
-async function listDrops(user: TestUser, role: string) {
-  return (await callApi(user, 'GET', `/drops?role=${role}`)).items;
+function listDrops(user: TestUser, role: string) {
+  return listItems(user, `/drops?role=${role}`);
 }
 
 test('acceptance check 4: sending 25.00 of 100.00 leaves 75.00 and lists the Drop as sent', async ({
@@ -119,7 +118,7 @@ test('a scheduled Drop is paid at Send and reaches its recipient on the day', as
   const recipient = await createRecipient();
   const draft = await createDraft(sender, { recipientPhone: recipient.phone });
   const serverTime = Date.parse(draft.updatedAt);
-  const date = new Date(serverTime + 2 * DAY_SECONDS * 1000).toISOString().slice(0, 10);
+  const date = new Date(serverTime + 2 * millisecondsInDay).toISOString().slice(0, 10);
   const page = await openApp(sender);
   await openReview(page);
   await page.clock.setSystemTime(serverTime);
@@ -142,7 +141,7 @@ test('a scheduled Drop is paid at Send and reaches its recipient on the day', as
   expect(await listHoldAmounts(sender)).toEqual([-2500]);
   expect(await listDrops(recipient, 'recipient')).toEqual([]);
 
-  await advanceServerClock(2 * DAY_SECONDS + 3600);
+  await advanceServerClock(2 * secondsInDay + 3600);
   await expect(page.getByRole('button', { name: /Maya.*\$25.*Sent/i })).toBeVisible();
   expect(await listDrops(recipient, 'recipient')).toMatchObject([{ id: drop.id }]);
 });

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
-import { expectText, fillField, signInWithPhone, tapButton, tapTab } from '../support/actions';
+import {
+  expectText,
+  fillField,
+  signInWithPhone,
+  tapButton,
+  tapSwitch,
+  tapTab,
+  waitForSheetsToClose,
+} from '../support/actions';
 import {
   callApi,
   createOpenedDrop,
@@ -12,38 +18,20 @@ import {
   readLatestCode,
 } from '../support/api';
 import { test } from '../support/fixtures';
-import { enterPin, setVisibility, tapSwitch } from '../support/lock';
+import { enterPin, setVisibility } from '../support/lock';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
+import { chooseTypedRecipient } from '../support/recipients';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 import { API_URL } from '../support/servers';
 
-const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh';
 const LONG_EMAIL = 'maximiliana.featherstonehaugh@example.com';
-const RIGHT_TO_LEFT_NAME = 'نور الهدى';
 const APP_CONFIG = {
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
   helpUrl: 'https://example.com/help',
   supportEmail: 'help@example.com',
 };
-
-/** Captures the screen that `openScreen` opens while `path` is unreachable, failing and slow. */
-async function captureRequestStates(page: Page, name: string, path: string, openScreen) {
-  const matchesPath = (url: URL) => url.pathname === path;
-  await page.route(matchesPath, (route) => route.abort());
-  await openScreen();
-  await expectText(page, 'No connection');
-  await captureScreen(page, `account/${name}-offline`);
-
-  await page.route(matchesPath, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `account/${name}-error`);
-
-  await page.route(matchesPath, () => {});
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `account/${name}-loading`);
-}
 
 test('profile setup and settings', async ({ openApp }) => {
   const page = await openApp(null);
@@ -96,7 +84,7 @@ test('lock', async ({ openApp }) => {
   await enterPin(page, '9999');
   await captureScreen(page, 'account/pin-mismatch');
   await enterPin(page, '0482');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await waitForSheetsToClose(page);
   await tapButton(page, 'Change PIN');
   await captureScreen(page, 'account/pin-current');
   await setVisibility(page, 'hidden');
@@ -142,7 +130,7 @@ test('invites', async ({ openApp }) => {
   await page.goto(`/d/${randomUUID()}`);
   await expectText(page, 'This Drop isn’t here');
   await captureScreen(page, 'account/invite-missing');
-  await captureRequestStates(page, 'invite', `/invites/${emailDrop.id}`, () =>
+  await captureRequestStates(page, 'account/invite', /\/invites\//, () =>
     page.goto(`/d/${emailDrop.id}`),
   );
 });
@@ -195,12 +183,12 @@ test('deletion', async ({ openApp }) => {
 test('request states', async ({ openApp }) => {
   const page = await openApp(await createSender());
   await tapTab(page, 'Settings');
-  for (const [name, path, label] of [
-    ['notifications', '/me/notifications', 'Notifications'],
-    ['blocked', '/blocks', 'Blocked people'],
-    ['delete', '/me/deletion', 'Delete account'],
-  ]) {
-    await captureRequestStates(page, name, path, () => tapButton(page, label));
+  for (const [name, url, label] of [
+    ['notifications', /\/me\/notifications/, 'Notifications'],
+    ['blocked', /\/blocks/, 'Blocked people'],
+    ['delete', /\/me\/deletion/, 'Delete account'],
+  ] as const) {
+    await captureRequestStates(page, `account/${name}`, url, () => tapButton(page, label));
     await tapButton(page, 'Back');
   }
 });
@@ -209,8 +197,7 @@ test('empty states and unsynced work', async ({ openApp }) => {
   const page = await openApp(await createSender());
   await page.route(`${API_URL}/drops/*`, (route) => route.abort());
   await tapButton(page, 'New Drop');
-  await fillField(page, 'Name, phone or email', 'lena@example.com');
-  await tapButton(page, 'Continue');
+  await chooseTypedRecipient(page, 'lena@example.com');
   await expectText(page, 'Where to?');
   await page.reload();
 

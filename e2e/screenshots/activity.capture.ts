@@ -1,4 +1,4 @@
-import { expectText, tapButton, tapTab } from '../support/actions';
+import { tapTab } from '../support/actions';
 import {
   CHARITY_ID,
   createOpenedDrop,
@@ -8,16 +8,21 @@ import {
   JAZZ_CLUB_ID,
 } from '../support/api';
 import { test } from '../support/fixtures';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 
 test('lists', async ({ openApp }) => {
   const sender = await createSender({ balanceCents: 100_000 });
   const recipient = await createRecipient();
-  await createOpenedDrop(sender, recipient, { placeId: CHARITY_ID, recipientName: 'نور الهدى' });
+  await createOpenedDrop(sender, recipient, {
+    placeId: CHARITY_ID,
+    recipientName: RIGHT_TO_LEFT_NAME,
+  });
   await createOpenedDrop(sender, recipient, { placeId: JAZZ_CLUB_ID, recipientName: null });
   await createSentDrop(sender, recipient, {
     amountCents: 50_000,
-    recipientName: 'Maximiliana-Alexandrina Featherstonehaugh',
+    recipientName: LONG_NAME,
   });
 
   const senderPage = await openApp(sender);
@@ -35,18 +40,5 @@ test('lists', async ({ openApp }) => {
 
 test('request states', async ({ openApp }) => {
   const page = await openApp(await createSender());
-  await page.route(/role=sender/, (route) => route.abort());
-  await tapTab(page, 'Activity');
-  await expectText(page, 'No connection');
-  await captureScreen(page, 'activity/offline');
-
-  await page.route(/role=sender/, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
-  await tapButton(page, 'Retry');
-  await captureScreen(page, 'activity/error');
-
-  await page.route(/role=sender/, () => {});
-  await tapButton(page, 'Retry');
-  await captureScreen(page, 'activity/loading');
+  await captureRequestStates(page, 'activity/sent', /role=sender/, () => tapTab(page, 'Activity'));
 });

@@ -1,4 +1,10 @@
-import { expectText, fillField, tapButton } from '../support/actions';
+import {
+  closeSheet,
+  expectText,
+  fillField,
+  tapButton,
+  waitForSheetsToClose,
+} from '../support/actions';
 import { createSender } from '../support/api';
 import {
   addPage,
@@ -6,15 +12,14 @@ import {
   addText,
   CAPTURE_OPTIONS,
   chooseFromLibrary,
-  closeSheet,
   createBlankDraft,
   drawHeart,
   drawStroke,
   openDraft,
   selectPage,
-  waitForSheetsToClose,
 } from '../support/composer';
 import { test } from '../support/fixtures';
+import { LONG_RECIPIENT_NAME } from '../support/names';
 import { captureScreen } from '../support/screenshots';
 
 async function openComposer(openApp, options: object = CAPTURE_OPTIONS, draftFields = {}) {
@@ -53,7 +58,7 @@ test('text and pages', async ({ openApp }) => {
 });
 
 test('templates', async ({ openApp }) => {
-  const recipientName = 'Maya-Maximiliana-Alexandrina Featherstonehaugh';
+  const recipientName = LONG_RECIPIENT_NAME;
   const page = await openComposer(openApp, {}, { recipientName });
   await addText(page, 'Hello!');
   await tapButton(page, 'Use template');

@@ -1,15 +1,21 @@
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
-import { expectText, fillField, signInWithPhone, tapButton } from '../support/actions';
+import {
+  closeSheet,
+  expectText,
+  fillField,
+  signInWithPhone,
+  tapButton,
+  waitForSheetsToClose,
+} from '../support/actions';
 import { createDraft, createSender, createSentDrop } from '../support/api';
-import { closeSheet, waitForSheetsToClose } from '../support/composer';
 import { test } from '../support/fixtures';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
 import { convertToBirthday, createContact, openContacts } from '../support/recipients';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 
-const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh';
-const RIGHT_TO_LEFT_NAME = 'نور الهدى';
 const ADDRESS_LABEL = 'Name, phone or email';
 const CONTACTS_URL = /\/contacts(\/birthdays)?\??$/;
 const DENIED_PERMISSIONS = {
@@ -40,26 +46,13 @@ async function createActiveSender() {
   return sender;
 }
 
-/** Captures the offline, error and loading states of the screen that `openScreen` opens. */
-async function captureRequestStates(page: Page, name: string, openScreen: () => Promise<void>) {
-  await page.route(CONTACTS_URL, (route) => route.abort());
+async function restartWithoutCache(page: Page) {
   await page.evaluate(() => {
     Object.keys(localStorage)
       .filter((key) => key.startsWith('persist:'))
       .forEach((key) => localStorage.removeItem(key));
   });
   await page.reload();
-  await openScreen();
-  await expectText(page, 'No connection');
-  await captureScreen(page, `people/${name}-offline`);
-
-  await page.route(CONTACTS_URL, (route) => route.fulfill({ status: 500, json: {} }));
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `people/${name}-error`);
-
-  await page.route(CONTACTS_URL, () => {});
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `people/${name}-loading`);
 }
 
 test('home', async ({ openApp }) => {
@@ -155,8 +148,14 @@ test('denied', async ({ openApp }) => {
 test('request states', async ({ openApp }) => {
   const page = await openApp(await createSender());
   await expectText(page, 'No drafts yet');
-  await captureRequestStates(page, 'contacts', () => openContacts(page));
-  await captureRequestStates(page, 'birthdays', () => tapButton(page, /^Birthdays/));
+  await captureRequestStates(page, 'people/contacts', CONTACTS_URL, async () => {
+    await restartWithoutCache(page);
+    await openContacts(page);
+  });
+  await captureRequestStates(page, 'people/birthdays', CONTACTS_URL, async () => {
+    await restartWithoutCache(page);
+    await tapButton(page, /^Birthdays/);
+  });
   await tapButton(page, 'Back');
   await tapButton(page, 'New Drop');
   await captureScreen(page, 'people/recipient-loading');

@@ -2,6 +2,7 @@ import { expectText, fillField, tapButton, tapTab } from '../support/actions';
 import { callApi, CHARITY_ID, createSender, JAZZ_CLUB_ID, PIZZERIA_ID } from '../support/api';
 import { test } from '../support/fixtures';
 import { chooseCity, openPlaceStep } from '../support/places';
+import { respondWithServerError } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 
 test('search', async ({ openApp }) => {
@@ -54,9 +55,7 @@ test('adding a place', async ({ openApp }) => {
 
 test('request states', async ({ openApp }) => {
   const page = await openApp(await createSender());
-  await page.route(/\/places\?/, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await page.route(/\/places\?/, respondWithServerError);
   await openPlaceStep(page);
   await captureScreen(page, 'places/error');
 

@@ -10,6 +10,7 @@ import {
   PARTNER_VENUE_ID,
 } from '../support/api';
 import { test } from '../support/fixtures';
+import { RIGHT_TO_LEFT_NAME } from '../support/names';
 import {
   buildLocationOptions,
   DELI_POSITION,
@@ -47,7 +48,7 @@ test('check-in', async ({ openApp }) => {
 });
 
 test('long names and a number outside the US', async ({ openApp }) => {
-  const sender = await createSender({ displayName: 'نور الهدى', balanceCents: 50_000 });
+  const sender = await createSender({ displayName: RIGHT_TO_LEFT_NAME, balanceCents: 50_000 });
   const recipient = await createRecipient();
   await createOpenedDrop(sender, recipient, { placeId: MUSEUM_ID, amountCents: 50_000 });
   const page = await openApp(recipient, { permissions: [] });

@@ -1,4 +1,4 @@
-import { expectText, fillField, tapButton } from '../support/actions';
+import { closeSheet, expectText, tapButton, waitForSheetsToClose } from '../support/actions';
 import {
   callApi,
   CHARITY_ID,
@@ -8,18 +8,13 @@ import {
   type TestUser,
 } from '../support/api';
 import { buildPage, buildTextBlock, createMediaBlock } from '../support/cards';
-import {
-  addText,
-  addVideo,
-  closeSheet,
-  openDraft,
-  waitForSheetsToClose,
-} from '../support/composer';
+import { addText, addVideo, openDraft } from '../support/composer';
 import { test } from '../support/fixtures';
+import { LONG_RECIPIENT_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
+import { chooseCity } from '../support/places';
 import { fillDeliveryTime, openReview, SEND_URL } from '../support/review';
 import { captureScreen } from '../support/screenshots';
 
-const LONG_NAME = 'Maya-Maximiliana-Alexandrina Featherstonehaugh';
 const SEND_ANIMATION_MS = 3500;
 
 async function buildPages(sender: TestUser) {
@@ -73,7 +68,7 @@ test('scheduling', async ({ openApp }) => {
   const sender = await createSender({ balanceCents: 100_000 });
   await createDraft(sender, {
     amountCents: 50_000,
-    recipientName: LONG_NAME,
+    recipientName: LONG_RECIPIENT_NAME,
     recipientPhone: '+14165550142',
     pages: [
       buildPage([buildTextBlock('For you'), { type: 'photo', prompt: 'A photo of you two' }]),
@@ -87,8 +82,7 @@ test('scheduling', async ({ openApp }) => {
   await captureScreen(page, 'sending/delivery');
   await tapButton(page, /^Time zone/);
   await captureScreen(page, 'sending/delivery-zone');
-  await fillField(page, 'City or town', 'Berlin');
-  await tapButton(page, 'Berlin Germany');
+  await chooseCity(page, 'Berlin', 'Germany');
   await fillDeliveryTime(page, '2020-01-01', '09:00');
   await captureScreen(page, 'sending/delivery-passed');
   await fillDeliveryTime(page, getNextSpringTransition(), '02:30');
@@ -122,7 +116,7 @@ test('a shortfall and uploads', async ({ openApp }) => {
 
 test('drafts', async ({ openApp }) => {
   const sender = await createSender();
-  await createDraft(sender, { recipientName: 'نور الهدى', placeId: CHARITY_ID });
+  await createDraft(sender, { recipientName: RIGHT_TO_LEFT_NAME, placeId: CHARITY_ID });
   await createDraft(sender, {
     recipientName: null,
     recipientPhone: null,
@@ -130,7 +124,7 @@ test('drafts', async ({ openApp }) => {
     amountCents: null,
   });
   const draft = await createDraft(sender, {
-    recipientName: LONG_NAME,
+    recipientName: LONG_RECIPIENT_NAME,
     amountCents: 50_000,
     placeId: JAZZ_CLUB_ID,
   });

@@ -1,4 +1,4 @@
-import { expectText, tapButton, tapTab } from '../support/actions';
+import { expectText, tapButton } from '../support/actions';
 import {
   callApi,
   CHARITY_ID,
@@ -9,8 +9,10 @@ import {
 } from '../support/api';
 import { buildPage, buildTextBlock, createMediaBlock } from '../support/cards';
 import { createBlankDraft, openDraft, selectPage } from '../support/composer';
-import { openReceivedDrop, openSentDrop } from '../support/drops';
+import { openReceivedDrop, openSentDrop, openYourCards } from '../support/drops';
 import { test } from '../support/fixtures';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
+import { respondWithServerError } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 
 const DROP_URL = /\/drops\/[0-9a-f-]{36}$/;
@@ -85,8 +87,8 @@ test('first open and pages', async ({ openApp }) => {
 });
 
 for (const [name, displayName] of Object.entries({
-  'long-name': 'Maximiliana-Alexandrina Featherstonehaugh',
-  'right-to-left': 'نور الهدى',
+  'long-name': LONG_NAME,
+  'right-to-left': RIGHT_TO_LEFT_NAME,
 })) {
   test(`donation, ${name}`, async ({ openApp }) => {
     const sender = await createSender({ displayName, balanceCents: 50_000 });
@@ -97,8 +99,7 @@ for (const [name, displayName] of Object.entries({
       pages: [buildCoverPage(), buildCoverPage()],
     });
     const page = await openApp(recipient);
-    await tapTab(page, 'Activity');
-    await tapTab(page, 'Your Cards');
+    await openYourCards(page);
     await tapButton(page, /Tap to open/);
     await captureScreen(page, `viewer/sealed-${name}`);
     await tapButton(page, 'Open it');
@@ -115,7 +116,7 @@ test('statuses and request states', async ({ openApp }) => {
   const responders = {
     loading: () => {},
     offline: (route) => route.abort(),
-    error: (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    error: respondWithServerError,
     cancelled: (route) => route.fulfill({ status: 404, json: { code: 'not_found' } }),
     expired: (route) => route.fulfill({ json: { ...drop, status: 'expired' } }),
     redeemed: (route) => route.continue(),

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { secondsInDay } from 'date-fns/constants';
 
 import { expectText, fillField, tapButton, tapTab } from '../support/actions';
 import {
@@ -10,6 +10,8 @@ import {
   createSentDrop,
 } from '../support/api';
 import { test } from '../support/fixtures';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from '../support/names';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen } from '../support/screenshots';
 import {
   completeHostedPage,
@@ -17,30 +19,6 @@ import {
   createBankTopup,
   openAmountStep,
 } from '../support/wallet';
-
-const SIX_DAYS_SECONDS = 6 * 24 * 60 * 60;
-
-/** Captures the offline, error and loading states of the screen that `openScreen` shows. */
-async function captureRequestStates(
-  page: Page,
-  name: string,
-  url: RegExp,
-  openScreen: () => Promise<void>,
-) {
-  await page.route(url, (route) => route.abort());
-  await openScreen();
-  await captureScreen(page, `wallet/${name}-offline`);
-
-  await page.route(url, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `wallet/${name}-error`);
-
-  await page.route(url, () => {});
-  await tapButton(page, 'Retry');
-  await captureScreen(page, `wallet/${name}-loading`);
-}
 
 test('amount step', async ({ openApp }) => {
   const user = await createSender({ balanceCents: 2000 });
@@ -68,7 +46,7 @@ test('wallet with history', async ({ openApp }) => {
   await createBankTopup(user, 2000, 'declined');
   await createSentDrop(user, recipient, {
     amountCents: 50_000,
-    recipientName: 'Maximiliana-Alexandrina Featherstonehaugh',
+    recipientName: LONG_NAME,
   });
   await createBankTopup(user, 4000, 'pending');
 
@@ -162,7 +140,7 @@ test('withdraw', async ({ openApp }) => {
   await captureScreen(page, 'wallet/withdraw');
   await tapButton(page, /No US bank/);
   await tapButton(page, /^Withdraw \$/);
-  await fillField(page, 'Legal name', 'نور الهدى');
+  await fillField(page, 'Legal name', RIGHT_TO_LEFT_NAME);
   await captureScreen(page, 'wallet/payout-sheet');
   await tapButton(page, 'Confirm');
   await captureScreen(page, 'wallet/payout-requested');
@@ -172,7 +150,7 @@ test('negative balance', async ({ openApp }) => {
   const user = await createSender({ balanceCents: 0 });
   await createBankTopup(user, 4000, 'returned');
   await createSentDrop(user, await createRecipient());
-  await advanceServerClock(SIX_DAYS_SECONDS);
+  await advanceServerClock(6 * secondsInDay);
 
   const page = await openApp(user);
   await tapTab(page, 'Wallet');
@@ -181,7 +159,7 @@ test('negative balance', async ({ openApp }) => {
 
 test('request states of the tab', async ({ openApp }) => {
   const page = await openApp(await createSender());
-  await captureRequestStates(page, 'tab', /wallet$/, () => tapTab(page, 'Wallet'));
+  await captureRequestStates(page, 'wallet/tab', /wallet$/, () => tapTab(page, 'Wallet'));
 });
 
 for (const [name, buttonName, url] of [
@@ -191,7 +169,7 @@ for (const [name, buttonName, url] of [
 ] as const) {
   test(`request states of ${name}`, async ({ openApp }) => {
     const page = await openApp(await createSender());
-    await captureRequestStates(page, name, url, async () => {
+    await captureRequestStates(page, `wallet/${name}`, url, async () => {
       await tapTab(page, 'Wallet');
       await tapButton(page, buttonName);
     });

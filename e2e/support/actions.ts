@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { readLatestCode } from './api';
+import { API_URL } from './servers';
 
 export function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -22,6 +23,25 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export function expectText(page: Page, text: string | RegExp) {
   return expect(getVisibleText(page, text).first()).toBeVisible();
+}
+
+export function tapSwitch(page: Page, name: string) {
+  return page.getByRole('switch', { name }).click();
+}
+
+export function waitForSheetsToClose(page: Page) {
+  return expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export function closeSheet(page: Page) {
+  return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+}
+
+/** Waits until the app has stored `storedText`, then reloads it with the API unreachable. */
+export async function restartOffline(page: Page, storedText: string) {
+  await page.waitForFunction((text) => JSON.stringify(localStorage).includes(text), storedText);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
 }
 
 export async function signInWithPhone(page: Page, phone: string) {

@@ -32,7 +32,11 @@ export async function callApi(user: TestUser | null, method: string, path: strin
   return text ? JSON.parse(text) : undefined;
 }
 
-export function createUser(fields = {}): Promise<TestUser> {
+export async function listItems(user: TestUser, path: string) {
+  return (await callApi(user, 'GET', path)).items;
+}
+
+function createUser(fields = {}): Promise<TestUser> {
   return callApi(null, 'POST', '/dev/users', fields);
 }
 

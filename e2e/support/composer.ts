@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { expectText, fillField, tapButton } from './actions';
+import { expectText, fillField, tapButton, waitForSheetsToClose } from './actions';
 import { createDraft, type TestUser } from './api';
 
 /** The `openApp` options that let the page use Chromium's fake camera and microphone. */
@@ -20,14 +20,6 @@ export function createBlankDraft(sender: TestUser, fields = {}) {
 export async function openDraft(page: Page) {
   await tapButton(page, /^For Maya/);
   await expectText(page, 'Make the card');
-}
-
-export function waitForSheetsToClose(page: Page) {
-  return expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-export function closeSheet(page: Page) {
-  return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 }
 
 export function addPage(page: Page) {
@@ -73,7 +65,7 @@ export function addGif(page: Page) {
 }
 
 /** Records at least two seconds in an open recorder sheet. Needs CAPTURE_OPTIONS. */
-export async function recordAudio(page: Page) {
+async function recordAudio(page: Page) {
   await tapButton(page, 'Start recording');
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[01]/);
   await tapButton(page, 'Stop recording');

@@ -7,9 +7,13 @@ export async function openSentDrop(page: Page, name = /^To Maya/i) {
   await tapButton(page, name);
 }
 
-export async function openReceivedDrop(page: Page) {
+export async function openYourCards(page: Page) {
   await tapTab(page, 'Activity');
   await tapTab(page, 'Your Cards');
+}
+
+export async function openReceivedDrop(page: Page) {
+  await openYourCards(page);
   await tapButton(page, /^From Sam/i);
 }
 

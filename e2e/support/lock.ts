@@ -1,10 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { type Page } from '@playwright/test';
 
-import { expectText, tapButton } from './actions';
-
-export function tapSwitch(page: Page, name: string) {
-  return page.getByRole('switch', { name }).click();
-}
+import { expectText, tapButton, tapSwitch, waitForSheetsToClose } from './actions';
 
 export async function enterPin(page: Page, pin: string) {
   for (const digit of pin) {
@@ -19,7 +15,7 @@ export async function createPin(page: Page, pin: string) {
   await tapButton(page, 'Next');
   await enterPin(page, pin);
   await expectText(page, 'Change PIN');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await waitForSheetsToClose(page);
 }
 
 /** The preview's AppState follows the visibility of the document. */

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, tapButton, tapTab } from './actions';
+import { fillField, tapButton } from './actions';
+import { openYourCards } from './drops';
 import { chooseTypedRecipient } from './recipients';
-import { API_URL } from './servers';
 
 export const DELI_POSITION = { latitude: 40.7223, longitude: -73.9874, accuracy: 10 };
 /** About 400 m from the deli. */
@@ -13,13 +13,6 @@ export const DISTANT_POSITION = { ...DELI_POSITION, latitude: 40.7947 };
 /** Returns the `openApp` options of a device that has granted location access. */
 export function buildLocationOptions(geolocation: typeof DELI_POSITION) {
   return { permissions: ['geolocation'], geolocation };
-}
-
-/** Waits until the app has stored `storedText`, then reloads it with the API unreachable. */
-export async function restartOffline(page: Page, storedText: string) {
-  await page.waitForFunction((text) => JSON.stringify(localStorage).includes(text), storedText);
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.reload();
 }
 
 export async function openPlaceStep(page: Page, recipientPhone = '+12025550199') {
@@ -33,8 +26,7 @@ export async function chooseCity(page: Page, name: string, countryName: string) 
 }
 
 export async function openGiftMap(page: Page) {
-  await tapTab(page, 'Activity');
-  await tapTab(page, 'Your Cards');
+  await openYourCards(page);
   await tapButton(page, 'Gift map');
 }
 

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { expectText, fillField, tapButton } from './actions';
 import { callApi, type TestUser } from './api';
-import { chooseTypedRecipient } from './recipients';
+import { openPlaceStep } from './places';
 
 /** Taps `triggerName` in the app, then `buttonName` on the hosted page that opens. */
 export async function completeHostedPage(
@@ -57,8 +57,7 @@ export async function createBankTopup(user: TestUser, amountCents: number, outco
 
 /** From Home, starts a Drop for Maya at the pizzeria. */
 export async function openAmountStep(page: Page) {
-  await tapButton(page, 'New Drop');
-  await chooseTypedRecipient(page, '+12025550199', 'Maya Rossi');
+  await openPlaceStep(page);
   await fillField(page, 'Search places', 'da michele naples');
   await tapButton(page, /^L'Antica Pizzeria da Michele/);
   await tapButton(page, /^Choose L'Antica/);
