@@ -108,7 +108,7 @@ async def recipient(create_user):
 
 
 @pytest.fixture
-async def stranger(create_user):
+async def unrelated_user(create_user):
     return await create_user("Noor Haddad")
 
 

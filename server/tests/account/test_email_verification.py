@@ -33,24 +33,24 @@ async def test_later_drop_reaches_the_verified_address(providers, sender, recipi
     assert await list_received_ids(recipient) == [drop["id"]]
 
 
-async def test_unverified_address_receives_no_drop(providers, sender, stranger):
-    await request_email_code(stranger, providers)
+async def test_unverified_address_receives_no_drop(providers, sender, unrelated_user):
+    await request_email_code(unrelated_user, providers)
 
     await create_email_drop(sender)
 
-    assert await list_received_ids(stranger) == []
+    assert await list_received_ids(unrelated_user) == []
 
 
-async def test_code_is_bound_to_the_requesting_user(providers, recipient, stranger):
+async def test_code_is_bound_to_the_requesting_user(providers, recipient, unrelated_user):
     code = await request_email_code(recipient, providers)
 
-    assert read_error(await post_email_code(stranger, code)) == (422, "code_incorrect")
+    assert read_error(await post_email_code(unrelated_user, code)) == (422, "code_incorrect")
 
 
-async def test_code_is_bound_to_the_address(providers, stranger):
-    code = await request_email_code(stranger, providers, "noor@example.com")
+async def test_code_is_bound_to_the_address(providers, unrelated_user):
+    code = await request_email_code(unrelated_user, providers, "noor@example.com")
 
-    assert read_error(await post_email_code(stranger, code, EMAIL)) == (422, "code_incorrect")
+    assert read_error(await post_email_code(unrelated_user, code, EMAIL)) == (422, "code_incorrect")
 
 
 async def test_five_failures_lock_out_the_correct_code(providers, recipient):
@@ -62,21 +62,21 @@ async def test_five_failures_lock_out_the_correct_code(providers, recipient):
 
 
 async def test_another_users_requests_and_failures_do_not_lock_out_the_owner(
-    providers, clock, recipient, stranger
+    providers, clock, recipient, unrelated_user
 ):
     for _ in range(5):
         clock.advance_time(timedelta(seconds=30))
-        code = await request_email_code(stranger, providers)
-        await post_email_code(stranger, build_wrong_code(code))
+        code = await request_email_code(unrelated_user, providers)
+        await post_email_code(unrelated_user, build_wrong_code(code))
 
     assert (await verify_email(recipient, providers))["email"] == EMAIL
 
 
-async def test_eleventh_code_in_a_day_is_rate_limited(providers, stranger):
+async def test_eleventh_code_in_a_day_is_rate_limited(providers, unrelated_user):
     for index in range(10):
-        await request_email_code(stranger, providers, f"test{index}@example.com")
+        await request_email_code(unrelated_user, providers, f"test{index}@example.com")
 
-    response = await stranger.post("/me/email/code", json={"email": EMAIL})
+    response = await unrelated_user.post("/me/email/code", json={"email": EMAIL})
 
     assert read_error(response) == (429, "rate_limited")
 
@@ -89,12 +89,14 @@ async def test_refused_address_is_reported(providers, recipient):
     assert read_error(response) == (422, "provider_rejected")
 
 
-async def test_address_moves_to_the_account_that_verified_it_last(providers, recipient, stranger):
-    await verify_email(stranger, providers)
+async def test_address_moves_to_the_account_that_verified_it_last(
+    providers, recipient, unrelated_user
+):
+    await verify_email(unrelated_user, providers)
 
     await verify_email(recipient, providers)
 
-    assert read_json(await stranger.get("/me"))["email"] is None
+    assert read_json(await unrelated_user.get("/me"))["email"] is None
 
 
 async def test_removed_address_keeps_its_drops_and_receives_no_more(providers, sender, recipient):

@@ -32,7 +32,7 @@ async def test_signing_out_of_all_devices_revokes_other_tokens(client, providers
     assert read_error(response) == (401, "unauthorized")
 
 
-async def test_signing_out_of_all_devices_leaves_other_users_signed_in(sender, stranger):
+async def test_signing_out_of_all_devices_leaves_other_users_signed_in(sender, unrelated_user):
     await sender.delete("/auth/sessions")
 
-    assert (await stranger.get("/me")).status_code == 200
+    assert (await unrelated_user.get("/me")).status_code == 200

@@ -81,17 +81,19 @@ async def test_deleted_contact_is_not_listed(sender):
     assert await list_contacts(sender) == []
 
 
-async def test_contacts_are_private(sender, stranger):
+async def test_contacts_are_private(sender, unrelated_user):
     await create_contact(sender)
 
-    assert await list_contacts(stranger) == []
+    assert await list_contacts(unrelated_user) == []
 
 
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])
-async def test_another_users_contact_cannot_be_changed(sender, stranger, method):
+async def test_another_users_contact_cannot_be_changed(sender, unrelated_user, method):
     contact = await create_contact(sender)
 
-    response = await stranger.request(method, f"/contacts/{contact['id']}", json={"name": "Noor"})
+    response = await unrelated_user.request(
+        method, f"/contacts/{contact['id']}", json={"name": "Noor"}
+    )
 
     assert read_error(response) == (404, "not_found")
     assert await list_contacts(sender) == [contact]

@@ -110,10 +110,10 @@ async def test_undo_keeps_an_edited_contact(sender):
     assert await list_contacts(sender) == [edited_contact]
 
 
-async def test_another_user_cannot_undo_an_import(sender, stranger):
+async def test_another_user_cannot_undo_an_import(sender, unrelated_user):
     contact = await import_one_contact(sender, MAYA)
 
-    await stranger.delete(IMPORT_URL)
+    await unrelated_user.delete(IMPORT_URL)
 
     assert await list_contacts(sender) == [contact]
 

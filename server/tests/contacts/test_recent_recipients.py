@@ -37,7 +37,7 @@ async def test_drafts_and_cancelled_drops_are_not_recent(sender):
     assert await list_recent_recipients(sender) == []
 
 
-async def test_another_users_recipients_are_not_listed(sender, stranger):
+async def test_another_users_recipients_are_not_listed(sender, unrelated_user):
     await create_sent_drop(sender)
 
-    assert await list_recent_recipients(stranger) == []
+    assert await list_recent_recipients(unrelated_user) == []

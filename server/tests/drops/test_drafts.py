@@ -130,16 +130,19 @@ async def test_draft_cannot_reference_unknown_media(sender):
     assert (await put_draft(sender, pages=[page])).status_code == 404
 
 
-async def test_draft_cannot_reference_another_users_place(runtime, sender, stranger):
-    private_place = await create_distant_place(runtime, owner_id=stranger.user_id)
+async def test_draft_cannot_reference_another_users_place(runtime, sender, unrelated_user):
+    private_place = await create_distant_place(runtime, owner_id=unrelated_user.user_id)
 
     assert (await put_draft(sender, placeId=private_place.id)).status_code == 404
 
 
-async def test_another_user_cannot_overwrite_a_draft(sender, stranger):
+async def test_another_user_cannot_overwrite_a_draft(sender, unrelated_user):
     draft = await create_draft(sender)
 
-    assert read_error(await put_draft(stranger, draft["id"], revision=1)) == (404, "not_found")
+    assert read_error(await put_draft(unrelated_user, draft["id"], revision=1)) == (
+        404,
+        "not_found",
+    )
 
 
 async def test_sent_drop_cannot_be_edited(sender):

@@ -17,10 +17,12 @@ SENDER_ONLY_REQUESTS = [("DELETE", ""), ("POST", "/cancel"), ("POST", "/deliver"
 @pytest.mark.parametrize(
     ("method", "suffix"), [("GET", ""), ("POST", "/open"), *SENDER_ONLY_REQUESTS]
 )
-async def test_drop_does_not_exist_for_a_stranger(sender, recipient, stranger, method, suffix):
+async def test_drop_does_not_exist_for_an_unrelated_user(
+    sender, recipient, unrelated_user, method, suffix
+):
     drop = await create_sent_drop(sender, recipient)
 
-    response = await stranger.request(method, f"/drops/{drop['id']}{suffix}")
+    response = await unrelated_user.request(method, f"/drops/{drop['id']}{suffix}")
 
     assert read_error(response) == (404, "not_found")
 

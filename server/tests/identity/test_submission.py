@@ -81,10 +81,10 @@ async def test_applicant_reads_their_latest_check(applicant, client):
     assert read_json(await applicant.get("/me/identity-check")) == latest_check
 
 
-async def test_user_without_a_check_reads_none(applicant, stranger):
+async def test_user_without_a_check_reads_none(applicant, unrelated_user):
     await submit_identity_check(applicant)
 
-    assert read_error(await stranger.get("/me/identity-check")) == (404, "not_found")
+    assert read_error(await unrelated_user.get("/me/identity-check")) == (404, "not_found")
 
 
 async def test_concurrent_submissions_create_one_check(applicant):

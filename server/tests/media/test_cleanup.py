@@ -77,14 +77,14 @@ async def test_rolled_back_deletion_keeps_files(runtime, sender, media_id):
     assert await can_download(sender, media_id)
 
 
-async def test_deletion_affects_only_the_owner(runtime, sender, stranger, media_id):
-    other_media_id = await upload_media(stranger)
+async def test_deletion_affects_only_the_owner(runtime, sender, unrelated_user, media_id):
+    other_media_id = await upload_media(unrelated_user)
 
     async with runtime.begin_transaction() as context:
         await delete_unreferenced_media(context, sender.user_id)
 
     assert not await can_download(sender, media_id)
-    assert await can_download(stranger, other_media_id)
+    assert await can_download(unrelated_user, other_media_id)
 
 
 async def test_deletion_during_upload_leaves_no_file(runtime, settings, sender):

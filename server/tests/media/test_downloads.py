@@ -46,22 +46,24 @@ async def test_recipient_cannot_read_before_opening(sender, recipient, media_id,
     assert await get_status_codes(recipient, media_id) == {404}
 
 
-async def test_recipient_of_another_drop_cannot_read(sender, recipient, stranger, media_id, pages):
+async def test_recipient_of_another_drop_cannot_read(
+    sender, recipient, unrelated_user, media_id, pages
+):
     await create_opened_drop(sender, recipient, pages=pages)
-    await create_opened_drop(sender, stranger)
+    await create_opened_drop(sender, unrelated_user)
 
-    assert await get_status_codes(stranger, media_id) == {404}
+    assert await get_status_codes(unrelated_user, media_id) == {404}
 
 
-async def test_reply_media_is_limited_to_participants(sender, recipient, stranger):
+async def test_reply_media_is_limited_to_participants(sender, recipient, unrelated_user):
     drop = await create_opened_drop(sender, recipient)
-    await create_opened_drop(sender, stranger)
+    await create_opened_drop(sender, unrelated_user)
     video_id = await upload_media(recipient, "video")
 
     await create_reply(recipient, drop, kind="video", mediaId=video_id)
 
     assert await get_status_codes(sender, video_id) == {200}
-    assert await get_status_codes(stranger, video_id) == {404}
+    assert await get_status_codes(unrelated_user, video_id) == {404}
 
 
 async def test_unfinished_upload_is_not_served(sender):

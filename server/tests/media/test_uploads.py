@@ -93,12 +93,12 @@ async def test_body_longer_than_range_is_not_stored(sender, upload, has_content_
     assert (await get_upload_status(sender, upload))["offset"] == 0
 
 
-async def test_other_user_cannot_query_upload(stranger, upload):
-    assert read_error(await stranger.post("/media", json=upload)) == (404, "not_found")
+async def test_other_user_cannot_query_upload(unrelated_user, upload):
+    assert read_error(await unrelated_user.post("/media", json=upload)) == (404, "not_found")
 
 
-async def test_other_user_cannot_write_to_upload(stranger, upload):
-    assert read_error(await put_chunk(stranger, upload, CONTENT)) == (404, "not_found")
+async def test_other_user_cannot_write_to_upload(unrelated_user, upload):
+    assert read_error(await put_chunk(unrelated_user, upload, CONTENT)) == (404, "not_found")
 
 
 async def test_draft_with_unfinished_upload_cannot_be_sent(sender, upload):

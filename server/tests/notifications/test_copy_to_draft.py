@@ -49,8 +49,8 @@ async def test_id_of_an_existing_draft_is_refused(sender):
     assert read_error(await post_copy(sender, drop, draft["id"])) == (409, "conflict")
 
 
-async def test_failed_copy_does_not_cancel(sender, stranger):
-    drop, draft = await create_sent_drop(sender), await create_draft(stranger)
+async def test_failed_copy_does_not_cancel(sender, unrelated_user):
+    drop, draft = await create_sent_drop(sender), await create_draft(unrelated_user)
 
     assert read_error(await post_copy(sender, drop, draft["id"])) == (404, "not_found")
     assert (await get_drop(sender, drop))["status"] == "sent"

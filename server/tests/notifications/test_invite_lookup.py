@@ -11,10 +11,10 @@ async def get_invite(user, drop):
     return await user.get(f"/invites/{drop['id']}")
 
 
-async def test_other_user_learns_only_the_masked_address(sender, stranger):
+async def test_other_user_learns_only_the_masked_address(sender, unrelated_user):
     drop = await create_email_drop(sender, "maya@example.com")
 
-    assert read_json(await get_invite(stranger, drop)) == {
+    assert read_json(await get_invite(unrelated_user, drop)) == {
         "role": None,
         "senderName": "Sam Rivera",
         "addressKind": "email",
@@ -22,11 +22,11 @@ async def test_other_user_learns_only_the_masked_address(sender, stranger):
     }
 
 
-async def test_lookup_grants_no_access(sender, stranger):
+async def test_lookup_grants_no_access(sender, unrelated_user):
     drop = await create_sent_drop(sender)
-    await get_invite(stranger, drop)
+    await get_invite(unrelated_user, drop)
 
-    assert read_error(await post_open(stranger, drop)) == (404, "not_found")
+    assert read_error(await post_open(unrelated_user, drop)) == (404, "not_found")
 
 
 async def test_participants_get_their_roles(sender, recipient):
@@ -43,7 +43,7 @@ async def test_lookup_requires_sign_in(client, sender):
     assert read_error(await get_invite(client, drop)) == (401, "unauthorized")
 
 
-async def test_drop_that_cannot_be_claimed_is_not_found(client, clock, sender, stranger):
+async def test_drop_that_cannot_be_claimed_is_not_found(client, clock, sender, unrelated_user):
     expired_drop = await create_sent_drop(sender)
     await advance_clock(client, DROP_LIFETIME)
     deliver_at = clock.get_time() + timedelta(days=1)
@@ -54,4 +54,4 @@ async def test_drop_that_cannot_be_claimed_is_not_found(client, clock, sender, s
         read_json(await post_cancel(sender, await create_sent_drop(sender))),
     ]
 
-    assert [(await get_invite(stranger, drop)).status_code for drop in drops] == [404] * 4
+    assert [(await get_invite(unrelated_user, drop)).status_code for drop in drops] == [404] * 4

@@ -33,17 +33,17 @@ async def test_removal_is_idempotent(user, place):
     assert await list_favorite_names(user) == []
 
 
-async def test_favorites_belong_to_one_user(user, stranger, place):
+async def test_favorites_belong_to_one_user(user, unrelated_user, place):
     await user.put(f"/favorites/{place.id}")
 
-    await stranger.delete(f"/favorites/{place.id}")
+    await unrelated_user.delete(f"/favorites/{place.id}")
 
     assert await list_favorite_names(user) == [place.name]
-    assert await list_favorite_names(stranger) == []
+    assert await list_favorite_names(unrelated_user) == []
 
 
-async def test_another_users_place_cannot_be_a_favorite(user, stranger, add_place):
-    place = await add_place("Private", owner_id=stranger.user_id)
+async def test_another_users_place_cannot_be_a_favorite(user, unrelated_user, add_place):
+    place = await add_place("Private", owner_id=unrelated_user.user_id)
 
     assert read_error(await user.put(f"/favorites/{place.id}")) == (404, "not_found")
 

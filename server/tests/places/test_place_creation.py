@@ -47,11 +47,11 @@ async def test_a_city_alone_gives_a_city_sized_error(user):
 
 @pytest.mark.parametrize("origin", [{}, HALLSTATT])
 @pytest.mark.parametrize("query", ["", "zauner", "zaunre"])
-async def test_only_the_owner_finds_the_place(user, stranger, query, origin):
+async def test_only_the_owner_finds_the_place(user, unrelated_user, query, origin):
     await post_place(user, **HALLSTATT)
 
     assert await search_names(user, query, **origin) == ["Gasthof Zauner"]
-    assert await search_names(stranger, query, **origin) == []
+    assert await search_names(unrelated_user, query, **origin) == []
 
 
 async def test_a_drop_can_be_sent_to_the_place(sender):
@@ -71,11 +71,11 @@ async def test_concurrent_repeats_create_one_place(user):
     assert await search_names(user, "") == ["Gasthof Zauner"]
 
 
-async def test_another_users_id_is_not_found(user, stranger):
+async def test_another_users_id_is_not_found(user, unrelated_user):
     body = build_body(**HALLSTATT)
     await user.post("/places", json=body)
 
-    assert read_error(await stranger.post("/places", json=body)) == (404, "not_found")
+    assert read_error(await unrelated_user.post("/places", json=body)) == (404, "not_found")
 
 
 @pytest.mark.parametrize(

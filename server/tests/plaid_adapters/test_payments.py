@@ -175,7 +175,7 @@ async def test_payout_account_numbers_are_exchanged_for_credentials(plaid, payme
 
 
 async def test_topup_reuses_its_authorization_after_a_server_error(
-    plaid, payments, runtime, client, stranger
+    plaid, payments, runtime, client, unrelated_user
 ):
     runtime.providers = replace(runtime.providers, payments=payments)
     plaid.add_response(AUTHORIZATION_PATH, authorization=build_authorization())
@@ -184,12 +184,12 @@ async def test_topup_reuses_its_authorization_after_a_server_error(
     add_events(plaid, build_event("funds_available"))
     add_events(plaid)
 
-    await create_bank_topup(stranger)
+    await create_bank_topup(unrelated_user)
     await advance_clock(client, RETRY_DELAY)
 
     bodies = plaid.list_request_bodies("/transfer/create")
     assert [body["authorization_id"] for body in bodies] == ["authorization-1"] * 2
-    assert await list_ledger_entries(stranger) == [("topup", "settled", 4000)]
+    assert await list_ledger_entries(unrelated_user) == [("topup", "settled", 4000)]
 
 
 async def test_sync_continues_after_the_highest_unsigned_event_id(plaid, payments, runtime, client):

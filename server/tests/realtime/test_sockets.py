@@ -59,10 +59,10 @@ async def test_opening_notifies_sender(worker, sender, recipient):
         assert await receive_message(socket) == {"type": "drop_changed", "dropId": drop["id"]}
 
 
-async def test_events_of_other_users_are_not_delivered(runtime, worker, sender, stranger):
-    async with open_ready_socket(worker, stranger.token) as socket:
+async def test_events_of_other_users_are_not_delivered(runtime, worker, sender, unrelated_user):
+    async with open_ready_socket(worker, unrelated_user.token) as socket:
         await commit_event(runtime, sender, EventType.WALLET_CHANGED)
-        await commit_event(runtime, stranger)
+        await commit_event(runtime, unrelated_user)
 
         assert await receive_message(socket) == PROFILE_CHANGED
 

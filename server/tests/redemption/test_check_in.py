@@ -99,9 +99,9 @@ async def test_incorrect_code_is_rejected(recipient, drop, code):
     assert read_error(response) == (422, "redeem_code_incorrect")
 
 
-async def test_only_the_recipient_can_check_in(sender, stranger, drop):
+async def test_only_the_recipient_can_check_in(sender, unrelated_user, drop):
     assert read_error(await post_check_in(sender, drop)) == (404, "not_found")
-    assert read_error(await post_check_in(stranger, drop)) == (404, "not_found")
+    assert read_error(await post_check_in(unrelated_user, drop)) == (404, "not_found")
 
 
 @pytest.mark.parametrize(

@@ -56,8 +56,8 @@ async def test_drop_can_return_to_a_place_that_the_sender_added(runtime, sender,
     assert moved_drop["placeId"] == private_place.id
 
 
-async def test_drop_cannot_move_to_another_users_place(runtime, recipient, stranger, drop):
-    private_place = await create_distant_place(runtime, owner_id=stranger.user_id)
+async def test_drop_cannot_move_to_another_users_place(runtime, recipient, unrelated_user, drop):
+    private_place = await create_distant_place(runtime, owner_id=unrelated_user.user_id)
 
     assert (await post_move(recipient, drop, private_place)).status_code == 404
 

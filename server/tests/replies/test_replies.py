@@ -64,11 +64,14 @@ async def test_concurrent_retries_create_one_reply(sender, recipient, drop):
     assert await get_unread_count(sender, drop) == 1
 
 
-async def test_id_of_another_reply_is_a_conflict(sender, recipient, stranger, drop):
+async def test_id_of_another_reply_is_a_conflict(sender, recipient, unrelated_user, drop):
     reply = await create_reply(recipient, drop)
-    other_drop = await create_opened_drop(sender, stranger)
+    other_drop = await create_opened_drop(sender, unrelated_user)
 
-    assert read_error(await post_reply(stranger, other_drop, id=reply["id"])) == (409, "conflict")
+    assert read_error(await post_reply(unrelated_user, other_drop, id=reply["id"])) == (
+        409,
+        "conflict",
+    )
 
 
 async def test_replies_are_unread_for_the_other_participant(sender, recipient, drop):
@@ -95,8 +98,8 @@ async def test_unopened_drop_has_no_thread(sender, recipient):
     assert await get_thread_errors(recipient, drop) == {(409, "drop_not_opened")}
 
 
-async def test_stranger_cannot_use_thread(stranger, drop):
-    assert await get_thread_errors(stranger, drop) == {(404, "not_found")}
+async def test_unrelated_user_cannot_use_thread(unrelated_user, drop):
+    assert await get_thread_errors(unrelated_user, drop) == {(404, "not_found")}
 
 
 async def test_media_of_another_user_is_rejected(sender, recipient, drop):

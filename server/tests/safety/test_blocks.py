@@ -60,8 +60,8 @@ async def test_unopened_drop_does_not_identify_its_recipient(sender, recipient, 
     assert read_error(await post_block(sender, drop)) == (409, "drop_not_opened")
 
 
-async def test_another_users_drop_is_not_found(stranger, drop):
-    assert read_error(await post_block(stranger, drop)) == (404, "not_found")
+async def test_another_users_drop_is_not_found(unrelated_user, drop):
+    assert read_error(await post_block(unrelated_user, drop)) == (404, "not_found")
 
 
 async def test_earlier_gift_stays_redeemable(runtime, recipient, drop):

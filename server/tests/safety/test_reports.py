@@ -61,8 +61,8 @@ async def test_own_reply_cannot_be_reported(recipient, drop):
     assert read_error(await post_report(recipient, drop, replyId=reply["id"])) == (404, "not_found")
 
 
-async def test_another_users_drop_cannot_be_reported(stranger, drop):
-    assert read_error(await post_report(stranger, drop)) == (404, "not_found")
+async def test_another_users_drop_cannot_be_reported(unrelated_user, drop):
+    assert read_error(await post_report(unrelated_user, drop)) == (404, "not_found")
 
 
 async def test_reports_are_rate_limited(recipient, drop):

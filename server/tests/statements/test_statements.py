@@ -59,8 +59,8 @@ async def download_text(user, month):
     return " ".join(word for page in pages for word in page.extract_text().split())
 
 
-async def test_new_user_has_no_statements(stranger):
-    assert await list_statements(stranger) == []
+async def test_new_user_has_no_statements(unrelated_user):
+    assert await list_statements(unrelated_user) == []
 
 
 async def test_list_carries_the_balance_into_a_month_without_activity(sender, clock):
@@ -108,10 +108,10 @@ async def test_statement_lists_transactions_between_the_balances(sender, clock):
     ) in await download_text(sender, "2027-04")
 
 
-async def test_card_topup_names_its_method(stranger):
-    await create_card_topup(stranger, amountCents=4_000)
+async def test_card_topup_names_its_method(unrelated_user):
+    await create_card_topup(unrelated_user, amountCents=4_000)
 
-    assert "Top-up Card +$40.00" in await download_text(stranger, "2027-03")
+    assert "Top-up Card +$40.00" in await download_text(unrelated_user, "2027-03")
 
 
 async def test_returned_withdrawal_names_its_bank_account(sender, client):
@@ -150,47 +150,47 @@ async def test_month_that_awaits_closing_ends_on_its_last_day(sender, clock):
     assert "Mar 31 Balance so far" in await download_text(sender, "2027-03")
 
 
-async def test_months_are_half_open(stranger, runtime, clock):
-    await post_topups(runtime, stranger, MARCH_END, 1_111)
-    await post_topups(runtime, stranger, APRIL_START, 2_222)
+async def test_months_are_half_open(unrelated_user, runtime, clock):
+    await post_topups(runtime, unrelated_user, MARCH_END, 1_111)
+    await post_topups(runtime, unrelated_user, APRIL_START, 2_222)
     clock.set_time(APRIL_START + CLOSING_DELAY)
 
-    statements = await list_statements(stranger)
+    statements = await list_statements(unrelated_user)
 
     assert [item["closingBalanceCents"] for item in statements] == [3_333, 1_111]
-    assert "MONEY IN $11.11" in await download_text(stranger, "2027-03")
-    assert "MONEY IN $22.22" in await download_text(stranger, "2027-04")
+    assert "MONEY IN $11.11" in await download_text(unrelated_user, "2027-03")
+    assert "MONEY IN $22.22" in await download_text(unrelated_user, "2027-04")
 
 
-async def test_topup_is_in_the_month_of_its_settlement(stranger, runtime, clock):
+async def test_topup_is_in_the_month_of_its_settlement(unrelated_user, runtime, clock):
     await insert_march_topup(
         runtime,
-        stranger,
+        unrelated_user,
         amount_cents=777,
         status=TransactionStatus.SETTLED,
         settled_at=APRIL_START,
     )
     clock.set_time(APRIL_START + CLOSING_DELAY)
 
-    assert "$7.77" not in await download_text(stranger, "2027-03")
-    assert "Apr 1 Top-up +$7.77" in await download_text(stranger, "2027-04")
+    assert "$7.77" not in await download_text(unrelated_user, "2027-03")
+    assert "Apr 1 Top-up +$7.77" in await download_text(unrelated_user, "2027-04")
 
 
 @pytest.mark.parametrize("status", [TransactionStatus.PENDING, TransactionStatus.FAILED])
-async def test_unsettled_topup_is_omitted(stranger, runtime, status):
-    await insert_march_topup(runtime, stranger, amount_cents=777, status=status)
+async def test_unsettled_topup_is_omitted(unrelated_user, runtime, status):
+    await insert_march_topup(runtime, unrelated_user, amount_cents=777, status=status)
 
-    assert "$7.77" not in await download_text(stranger, "2027-03")
-
-
-async def test_statement_omits_other_users_transactions(sender, stranger):
-    assert "$100.00" not in await download_text(stranger, "2027-03")
+    assert "$7.77" not in await download_text(unrelated_user, "2027-03")
 
 
-async def test_long_statement_has_every_transaction(stranger, runtime, clock):
-    await post_topups(runtime, stranger, clock.get_time(), *range(110, 170))
+async def test_statement_omits_other_users_transactions(sender, unrelated_user):
+    assert "$100.00" not in await download_text(unrelated_user, "2027-03")
 
-    text = await download_text(stranger, "2027-03")
+
+async def test_long_statement_has_every_transaction(unrelated_user, runtime, clock):
+    await post_topups(runtime, unrelated_user, clock.get_time(), *range(110, 170))
+
+    text = await download_text(unrelated_user, "2027-03")
 
     assert all(text.count(f"+$1.{cents}") == 1 for cents in range(10, 70))
     assert "Page 4 of 4" in text

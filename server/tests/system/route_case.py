@@ -12,7 +12,7 @@ SIGN_IN_REDIRECT = "sign_in_redirect"
 
 class Outcomes(NamedTuple):
     anonymous: int | str = 401
-    stranger: int | str = 404
+    unrelated_user: int | str = 404
     sender: int | str = 404
     recipient: int | str = 404
     venue: int | str = 401

@@ -13,7 +13,7 @@ def build_outcomes(default_outcome, **outcomes):
 
 
 PUBLIC = build_outcomes(ALLOWED)
-ANY_USER = Outcomes(stranger=ALLOWED, sender=ALLOWED, recipient=ALLOWED)
+ANY_USER = Outcomes(unrelated_user=ALLOWED, sender=ALLOWED, recipient=ALLOWED)
 PARTICIPANTS = Outcomes(sender=ALLOWED, recipient=ALLOWED)
 SENDER = Outcomes(sender=ALLOWED)
 RECIPIENT = Outcomes(recipient=ALLOWED)
@@ -70,7 +70,7 @@ ACCOUNT_CASES = [
     RouteCase("POST /me/email/code", ANY_USER, json={"email": "ada@example.com"}),
     RouteCase(
         "POST /me/email/verify",
-        SENDER._replace(stranger=422, recipient=422),
+        SENDER._replace(unrelated_user=422, recipient=422),
         json={"email": EMAIL, "code": "{email_code}"},
     ),
     RouteCase("DELETE /me/email", ANY_USER),
@@ -78,7 +78,7 @@ ACCOUNT_CASES = [
     RouteCase("GET /me/identity-check", Outcomes()),
     RouteCase(
         "POST /me/identity-check",
-        Outcomes(stranger=409, sender=409, recipient=409),
+        Outcomes(unrelated_user=409, sender=409, recipient=409),
         data=DEFAULT_FORM_FIELDS,
         files={"documentPhoto": ("document.jpg", build_photo())},
     ),
@@ -170,7 +170,7 @@ WALLET_CASES = [
     RouteCase("POST /wallet/withdrawals", SENDER, json=BANK_TRANSFER),
     RouteCase(
         "POST /wallet/withdrawals",
-        SENDER._replace(stranger=409, recipient=409),
+        SENDER._replace(unrelated_user=409, recipient=409),
         json=MANUAL_TRANSFER,
     ),
     RouteCase("POST /webhooks/payments", SIGNED_WEBHOOK, json={}),

@@ -44,7 +44,7 @@ async def create_sample_data(app, end_time):
     """Return tokens and identifiers by name. The clock moves from CLOSED_MONTH to `end_time`."""
     runtime = app.state.runtime
     place = await create_place(runtime)
-    sender, recipient, stranger = [
+    sender, recipient, unrelated_user = [
         await create_user_client(app, name, balance_cents=cents, kyc_status=KycStatus.VERIFIED)
         for name, cents in [("Sam Rivera", 50_000), ("Maya Rossi", 0), ("Noor Haddad", 0)]
     ]
@@ -52,7 +52,7 @@ async def create_sample_data(app, end_time):
     return {
         "sender_token": sender.token,
         "recipient_token": recipient.token,
-        "stranger_token": stranger.token,
+        "unrelated_user_token": unrelated_user.token,
         "sender_id": str(sender.user_id),
         "recipient_phone": recipient.phone,
         "place_id": place.id,

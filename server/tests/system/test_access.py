@@ -63,7 +63,7 @@ def test_events_is_the_only_socket_route():
     assert paths == ["/events"]
 
 
-@pytest.mark.parametrize("role", ["stranger", "sender", "recipient"])
+@pytest.mark.parametrize("role", ["unrelated_user", "sender", "recipient"])
 async def test_socket_accepts_a_user(settings, providers, sample, role):
     async with run_worker(settings, providers) as worker, open_socket(worker) as socket:
         await socket.send(json.dumps({"token": sample[f"{role}_token"]}))
@@ -80,7 +80,7 @@ async def test_socket_refuses_other_roles(settings, providers, sample, role):
 
 
 @pytest.mark.parametrize(
-    ("role", "expected_names"), [("sender", PRIVATE_VALUE_NAMES), ("stranger", set())]
+    ("role", "expected_names"), [("sender", PRIVATE_VALUE_NAMES), ("unrelated_user", set())]
 )
 async def test_lists_hold_only_the_callers_data(read_own_data, sample, role, expected_names):
     text = await read_own_data(role)
@@ -96,6 +96,6 @@ async def test_lists_hold_only_the_callers_data(read_own_data, sample, role, exp
 async def test_deletion_affects_only_the_caller(client, settings, sample, read_own_data, case):
     expected_text = await read_own_data("sender")
 
-    await client.request(**case.build_request(settings, sample, "stranger"))
+    await client.request(**case.build_request(settings, sample, "unrelated_user"))
 
     assert await read_own_data("sender") == expected_text

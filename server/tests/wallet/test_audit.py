@@ -22,7 +22,7 @@ from tests.support.wallet import (
 
 
 @pytest.fixture
-async def populated_ledger(sender, recipient, stranger):
+async def populated_ledger(sender, recipient, unrelated_user):
     """A ledger with a top-up, a withdrawal, and a sent, a cancelled and a redeemed Drop."""
     await create_bank_topup(sender)
     await create_bank_withdrawal(sender)

@@ -81,17 +81,20 @@ async def test_tokens_are_encrypted_at_rest(user, runtime, providers):
     assert link_token not in session_row
 
 
-async def test_another_user_cannot_complete_a_session(user, stranger):
+async def test_another_user_cannot_complete_a_session(user, unrelated_user):
     link_session = read_json(await post_link_session(user))
     await submit_hosted_page(user, link_session, Outcome.SUCCESS)
 
-    assert read_error(await post_link_completion(stranger, link_session)) == (404, "not_found")
+    assert read_error(await post_link_completion(unrelated_user, link_session)) == (
+        404,
+        "not_found",
+    )
 
 
-async def test_another_user_cannot_remove_a_link(user, stranger):
+async def test_another_user_cannot_remove_a_link(user, unrelated_user):
     bank_link = await link_bank(user)
 
-    response = await stranger.delete(f"/wallet/bank-links/{bank_link['id']}")
+    response = await unrelated_user.delete(f"/wallet/bank-links/{bank_link['id']}")
 
     assert read_error(response) == (404, "not_found")
 

@@ -163,11 +163,17 @@ async def test_removed_bank_cannot_be_debited(user):
     assert read_error(await post_bank_topup(user, bank_link)) == (409, "bank_link_revoked")
 
 
-async def test_another_users_bank_cannot_be_debited(user, stranger):
-    assert read_error(await post_bank_topup(stranger, await link_bank(user))) == (404, "not_found")
+async def test_another_users_bank_cannot_be_debited(user, unrelated_user):
+    assert read_error(await post_bank_topup(unrelated_user, await link_bank(user))) == (
+        404,
+        "not_found",
+    )
 
 
-async def test_another_user_cannot_read_a_topup(user, stranger):
+async def test_another_user_cannot_read_a_topup(user, unrelated_user):
     topup = await create_bank_topup(user)
 
-    assert read_error(await stranger.get(f"/wallet/topups/{topup['id']}")) == (404, "not_found")
+    assert read_error(await unrelated_user.get(f"/wallet/topups/{topup['id']}")) == (
+        404,
+        "not_found",
+    )

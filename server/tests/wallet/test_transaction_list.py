@@ -171,8 +171,8 @@ async def test_cursor_continues_the_list(sender):
     assert first_page["items"] + remaining_items == await list_transactions(sender)
 
 
-async def test_list_excludes_other_users_transactions(sender, stranger):
-    assert await list_transactions(stranger) == []
+async def test_list_excludes_other_users_transactions(sender, unrelated_user):
+    assert await list_transactions(unrelated_user) == []
 
 
 async def test_statement_count_does_not_grow_with_the_list(sender, runtime):

@@ -45,8 +45,8 @@ async def test_withdrawal_above_the_balance_is_refused(sender):
     assert read_error(response) == (409, "insufficient_balance")
 
 
-async def test_withdrawal_to_another_users_bank_is_refused(sender, stranger):
-    response = await post_bank_withdrawal(sender, await link_bank(stranger))
+async def test_withdrawal_to_another_users_bank_is_refused(sender, unrelated_user):
+    response = await post_bank_withdrawal(sender, await link_bank(unrelated_user))
 
     assert read_error(response) == (404, "not_found")
 
