@@ -1,5 +1,6 @@
 """The application factory, shared by the production and development entry points."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -22,6 +23,8 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
+    # Otherwise every full garbage collection blocks the worker while it scans the loaded modules.
+    gc.freeze()
     yield
     scheduler.shutdown()
     await runtime.engine.dispose()

@@ -1,10 +1,12 @@
 """Bearer tokens. A token names a session row, so deleting the row revokes it."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, select
+from pydantic import SecretStr
+from sqlalchemy import bindparam, delete, select
 
 from pinpost.auth.models import AuthSession
 from pinpost.config import Settings
@@ -15,18 +17,27 @@ from pinpost.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
 
+# Built once, because nearly every request runs it.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+    # A sign-in that races with a suspension or a deletion leaves a session row behind.
+    .where(User.suspended_at.is_(None), User.deleted_at.is_(None))
+)
+
 
 def create_session_token(context: Context, user_id: UUID) -> str:
     lifetime = timedelta(days=context.settings.session_lifetime_days)
     auth_session = AuthSession(id=uuid4(), user_id=user_id, expires_at=context.now + lifetime)
     context.session.add(auth_session)
     claims = {"sid": str(auth_session.id)}
-    return jwt.encode(claims, _load_signing_key(context.settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(context.settings.secret_key), TOKEN_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, _load_signing_key(settings), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key(settings.secret_key), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthorizedError("bearer token is invalid") from None
     return UUID(claims["sid"])
@@ -34,11 +45,7 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
 
 async def get_session_user(context: Context, session_id: UUID) -> User:
     user = await context.session.scalar(
-        select(User)
-        .join(AuthSession)
-        .where(AuthSession.id == session_id, AuthSession.expires_at > context.now)
-        # A sign-in that races with a suspension or a deletion leaves a session row behind.
-        .where(User.suspended_at.is_(None), User.deleted_at.is_(None))
+        SELECT_SESSION_USER, {"session_id": session_id, "now": context.now}
     )
     if user is None:
         raise UnauthorizedError("session is revoked or expired")
@@ -65,5 +72,6 @@ async def delete_expired_sessions(runtime: Runtime) -> None:
         )
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)

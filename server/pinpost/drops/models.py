@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table
+from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -13,6 +13,10 @@ from pinpost.drops.errors import DropIncompleteError
 from pinpost.media.models import Media
 from pinpost.places.models import Place, PlaceCategory
 from pinpost.users.models import User
+
+# Without bound parameters, so that a prepared statement can use the partial indexes.
+IS_UNREAD_BY_SENDER = text("sender_unread_count > 0")
+IS_UNREAD_BY_RECIPIENT = text("(recipient_unread_count > 0 OR status = 'sent')")
 
 
 class DropStatus(StrEnum):
@@ -74,6 +78,13 @@ class Drop(Base):
         CheckConstraint("num_nonnulls(recipient_phone, recipient_email) <= 1", name="one_address"),
         Index(None, "sender_id", "updated_at", "id"),
         Index(None, "recipient_user_id", "updated_at", "id"),
+        Index(None, "sender_id", "status", "updated_at", "id"),
+        Index("ix_drops_unread_by_sender", "sender_id", postgresql_where=IS_UNREAD_BY_SENDER),
+        Index(
+            "ix_drops_unread_by_recipient",
+            "recipient_user_id",
+            postgresql_where=IS_UNREAD_BY_RECIPIENT,
+        ),
         Index(None, "recipient_phone", postgresql_where="recipient_user_id IS NULL"),
         Index(None, "recipient_email", postgresql_where="recipient_user_id IS NULL"),
         Index(None, "deliver_at", postgresql_where="status = 'scheduled'"),

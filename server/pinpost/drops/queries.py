@@ -1,5 +1,6 @@
 """Loading Drops, restricted to what a user may see."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select
@@ -22,6 +23,7 @@ def build_visibility_filter(user_id: UUID, role: DropRole | None = None) -> Colu
     return filters[role] if role else or_(*filters.values())
 
 
+@cache
 def select_drop_summaries() -> Select[Drop]:
     return select(Drop).options(
         joinedload(Drop.sender, innerjoin=True),

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from pinpost.drops.models import Drop, DropStatus
+from pinpost.drops.models import IS_UNREAD_BY_RECIPIENT, IS_UNREAD_BY_SENDER, Drop
 from pinpost.drops.queries import build_visibility_filter
 from pinpost.drops.schemas import DropRole, UnreadCounts
 from pinpost.runtime import Context
@@ -12,8 +12,8 @@ from pinpost.runtime import Context
 
 async def count_unread_drops(context: Context, user_id: UUID) -> UnreadCounts:
     unread_filters = {
-        DropRole.SENDER: Drop.sender_unread_count > 0,
-        DropRole.RECIPIENT: (Drop.recipient_unread_count > 0) | (Drop.status == DropStatus.SENT),
+        DropRole.SENDER: IS_UNREAD_BY_SENDER,
+        DropRole.RECIPIENT: IS_UNREAD_BY_RECIPIENT,
     }
     counts = [
         select(func.count())
