@@ -21,6 +21,33 @@ const cameraPermission =
 const microphonePermission = 'Record voice messages and the sound of your videos.';
 const faceIDPermission = 'Unlock Pinpost with Face ID.';
 
+// The template and the libraries' manifests declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_CONTACTS',
+  // Push messages, the install referrer and launcher badges come with expo-notifications.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const COLLECTED_DATA_TYPES = [
   'Name',
   'PhoneNumber',
@@ -84,10 +111,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: ACCENT_COLOR,
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_CONTACTS',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     intentFilters: appLinkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -114,6 +138,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission }],
+    // The app is in English. A right-to-left device language would mirror keypads and code inputs.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
+  plugins: [['expo-localization', { supportsRTL: false }]],
 };
 
 export default config;
