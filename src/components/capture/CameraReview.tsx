@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnsavedWork } from '@/components/sheets/EditorSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { useServices } from '@/services/ServicesContext';
 import type { LocalMedia } from '@/store/slices/uploads';
 import { spacing } from '@/theme';
 
@@ -19,8 +20,17 @@ interface Props {
   onRetake: () => void;
 }
 
+/** Deletes the file of `media` if the user retakes or discards it. */
 export function CameraReview({ media, confirmLabel, submission, onRetake }: Props): ReactNode {
+  const { documents } = useServices();
   useUnsavedWork(true);
+
+  const deleteUnusedFile = useEffectEvent(() => {
+    if (!submission.isSubmitting) {
+      documents.deleteFile(media.uri);
+    }
+  });
+  useEffect(() => () => deleteUnusedFile(), []);
 
   return (
     <>

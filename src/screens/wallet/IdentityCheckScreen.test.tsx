@@ -37,6 +37,14 @@ async function submitForm() {
   return app;
 }
 
+async function takePhoto() {
+  const app = await renderScreen('IdentityCheck');
+  await pressButton(/Add a photo/);
+  await pressButton(/Take a photo/);
+  await pressButton('Take photo');
+  return app;
+}
+
 beforeEach(() => {
   mockServer.setResponse('GET /me', buildProfile({ kycStatus: 'none' }));
   mockServer.setResponse('GET /me/identity-check', CHECK);
@@ -59,6 +67,23 @@ test('deletes the photo from the device once it is sent', async () => {
   await screen.findByText('We’re checking your ID');
 
   expect(services.documents.deleteFile).toHaveBeenCalledWith(PHOTO.uri);
+});
+
+test('deletes a photo that is retaken', async () => {
+  const { services } = await takePhoto();
+
+  await pressButton('Retake');
+
+  expect(services.documents.deleteFile).toHaveBeenCalledWith(PHOTO.uri);
+});
+
+test('keeps a photo that is accepted', async () => {
+  const { services } = await takePhoto();
+
+  await pressButton('Use photo');
+
+  expect(await screen.findByText('Change photo')).toBeVisible();
+  expect(services.documents.deleteFile).not.toHaveBeenCalled();
 });
 
 test('keeps the answers and the photo for Retry', async () => {
