@@ -26,6 +26,19 @@ test('getLocalDateTime crosses midnight', () => {
   });
 });
 
+test.each([
+  ['3/14/2027, 24:30', '00:30'],
+  ['3/14/2027, 12:30 AM', '00:30'],
+  ['3/14/2027, 12:30 PM', '12:30'],
+  ['3/14/2027, 9:30 PM', '21:30'],
+])('getLocalDateTime reads the Intl output "%s" as %s', (text, time) => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce({ format: () => text });
+
+  const localDateTime = getLocalDateTime(Date.parse(`2027-03-14T${time}Z`), 'UTC');
+
+  expect(localDateTime).toEqual({ date: '2027-03-14', time });
+});
+
 test('formatTimeZone names the city', () => {
   expect(formatTimeZone('America/Argentina/Buenos_Aires')).toBe('Buenos Aires time');
 });

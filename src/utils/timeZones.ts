@@ -42,6 +42,11 @@ export function formatTimeZone(timeZone: string): string {
   return `${getTimeZoneCity(timeZone)} time`;
 }
 
+/** Hermes can ignore `hourCycle`: Android prints midnight as 24, and iOS can follow Settings. */
+function normalizeHour(hour: number, dayPeriod: string | undefined): number {
+  return dayPeriod ? (hour % 12) + (dayPeriod === 'PM' ? 12 : 0) : hour % 24;
+}
+
 function getOffsetMs(timestamp: number, timeZone: string): number {
   const text = new Intl.DateTimeFormat('en-US', {
     timeZone,
@@ -52,7 +57,8 @@ function getOffsetMs(timestamp: number, timeZone: string): number {
     minute: 'numeric',
     hourCycle: 'h23',
   }).format(timestamp);
-  const [month = NaN, day, year = NaN, hour, minute] = text.split(/\D+/).map(Number);
+  const [month = NaN, day, year = NaN, printedHour = NaN, minute] = text.split(/\D+/).map(Number);
+  const hour = normalizeHour(printedHour, text.match(/[AP]M/)?.[0]);
   const startOfMinute = timestamp - (timestamp % millisecondsInMinute);
   return Date.UTC(year, month - 1, day, hour, minute) - startOfMinute;
 }
