@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStyles, SCREEN_MARGIN, spacing } from '@/theme';
 
@@ -33,6 +34,7 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useFocusedInputScroll();
   const refreshProps = usePullToRefresh(onRefresh);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -40,10 +42,11 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       {backdrop}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={styles.header}>{header}</View>}
         {layout === 'scroll' ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

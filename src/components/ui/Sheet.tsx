@@ -16,6 +16,7 @@ import {
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStyles, OUTLINE_WIDTH, radii, SCREEN_MARGIN, spacing } from '@/theme';
 
@@ -23,6 +24,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const LIST_SNAP_POINTS = ['92%'];
+// Without this, a sheet on Android also captures the horizontal swipes of a ChipRow.
+const PAN_OFFSETS_Y: [number, number] = [-8, 8];
 
 /**
  * Whether the enclosing sheet is open, or null outside a sheet. It is a ref, because a closing
@@ -54,6 +57,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useFocusedInputScroll();
   const isPresentedRef = useRef(false);
 
   useHardwareBack(isOpen, onClose);
@@ -104,6 +108,7 @@ export function Sheet({
       snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
       keyboardBehavior={layout === 'list' ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      activeOffsetY={PAN_OFFSETS_Y}
       enableContentPanningGesture={closesByGesture}
       enableHandlePanningGesture={closesByGesture}
       backdropComponent={closesByGesture ? Backdrop : InertBackdrop}
@@ -114,7 +119,7 @@ export function Sheet({
       {layout === 'list' ? (
         content
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={{ paddingBottom: insets.bottom + spacing.lg }}>{content}</View>
         </BottomSheetScrollView>
       )}
