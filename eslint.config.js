@@ -56,4 +56,13 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/{store,templates,utils}/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: ['@/components/*', '@/hooks/*', '@/navigation/*', '@/screens/*'] },
+      ],
+    },
+  },
 ]);

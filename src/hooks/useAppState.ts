@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange: () => void): () => void {
+function subscribeToChanges(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
   return () => subscription.remove();
 }
 
 export function useAppState(): typeof AppState.currentState {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  return useSyncExternalStore(subscribeToChanges, () => AppState.currentState);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { PermissionService, PermissionStatus } from '@/services/permissions';
+import { subscribeToAppState } from '@/utils/appState';
 
 interface Permission {
   /** Undefined until the first reading. */
@@ -15,12 +15,7 @@ export function usePermission(service: PermissionService): Permission {
 
   useEffect(() => {
     service.getPermission().then(setStatus);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        service.getPermission().then(setStatus);
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToAppState('active', () => service.getPermission().then(setStatus));
   }, [service]);
 
   async function requestPermission(): Promise<PermissionStatus> {

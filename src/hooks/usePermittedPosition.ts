@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import type { Position } from '@/services/location';
+import { subscribeToAppState } from '@/utils/appState';
 import { readPermittedPosition } from '@/utils/positioning';
 
 /** Returns the position if it can be read without a prompt, updated whenever the screen appears. */
@@ -17,12 +17,7 @@ export function usePermittedPosition(isEnabled = true): Position | null {
         return;
       }
       readPermittedPosition(location).then(setPosition);
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') {
-          readPermittedPosition(location).then(setPosition);
-        }
-      });
-      return () => subscription.remove();
+      return subscribeToAppState('active', () => readPermittedPosition(location).then(setPosition));
     }, [location, isEnabled]),
   );
 

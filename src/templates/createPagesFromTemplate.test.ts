@@ -1,5 +1,5 @@
-import { isBlockFilled } from '@/components/card/cardContent';
 import { addDraft, createDraft, draftsSlice, updateDraft } from '@/store/slices/drafts';
+import { isBlockFilled } from '@/utils/pageContent';
 import { buildPlace } from '@test/factories/places';
 
 import { findArtwork } from './artwork';

@@ -4,10 +4,9 @@ import { parse } from 'date-fns/parse';
 
 import type { Birthday } from '@/store/api/generated';
 
-import { formatBirthday, LEAP_YEAR } from './birthdays';
+import { formatBirthday, LEAP_YEAR, MIN_BIRTH_YEAR } from './birthdays';
 import { normalizeForSearch } from './text';
 
-const MIN_BIRTH_YEAR = 1900;
 const PATTERNS_WITHOUT_YEAR = ['MMMM d', 'd MMMM', 'M d', 'd M'];
 const PATTERNS_WITH_YEAR = ['MMMM d y', 'd MMMM y', 'M d y', 'd M y', 'y M d'];
 

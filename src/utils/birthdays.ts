@@ -1,4 +1,5 @@
 import { addYears } from 'date-fns/addYears';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
@@ -8,7 +9,7 @@ import { formatDay } from './dates';
 
 /** A year in which every month and day exists. */
 export const LEAP_YEAR = 2000;
-const DAYS_PER_WEEK = 7;
+export const MIN_BIRTH_YEAR = 1900;
 const MAX_SOON_DAY_COUNT = 30;
 
 /** In a common year, 29 February is celebrated on the 28th. */
@@ -44,7 +45,7 @@ export function formatCountdown(date: Date): string {
   if (dayCount <= 1) {
     return formatDay(date);
   }
-  return dayCount < DAYS_PER_WEEK ? format(date, 'EEEE') : `In ${dayCount} days`;
+  return dayCount < daysInWeek ? format(date, 'EEEE') : `In ${dayCount} days`;
 }
 
 /** Returns "turns 34" for the birthday on `date`, or null if the age is unknown. */
@@ -59,5 +60,5 @@ export function formatImminentDay(birthday: Birthday): string | null {
   if (dayCount === 0) {
     return 'Today';
   }
-  return dayCount < DAYS_PER_WEEK ? format(date, 'EEE') : null;
+  return dayCount < daysInWeek ? format(date, 'EEE') : null;
 }

@@ -2,11 +2,22 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 
 type DateValue = Date | string | number;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "2028-01-09" */
+export function formatIsoDate(date: DateValue): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Formats "2027-01" as "January 2027", in every time zone. */
+export function formatMonth(month: string, pattern = 'MMMM yyyy'): string {
+  return format(parseISO(month), pattern);
+}
 
 /** "Jan 9, 2028" */
 export function formatDate(date: DateValue): string {

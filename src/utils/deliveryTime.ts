@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatTime } from './dates';
+import { formatIsoDate, formatTime } from './dates';
 import { formatTimeZone, getLocalDateTime, type LocalDateTime, resolveTimeZone } from './timeZones';
 
 export const DEFAULT_DELIVERY_TIME = '09:00';
@@ -19,7 +19,7 @@ export interface DeliveryFields {
 /** Returns the date, as "2027-03-14", that is `dayCount` days after today in `timeZone`. */
 function getDateFromToday(dayCount: number, timeZone: string): string {
   const today = parseISO(getLocalDateTime(Date.now(), timeZone).date);
-  return format(addDays(today, dayCount), 'yyyy-MM-dd');
+  return formatIsoDate(addDays(today, dayCount));
 }
 
 export function getDeliveryDateRange(timeZone: string): { minDate: string; maxDate: string } {

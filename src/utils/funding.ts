@@ -4,3 +4,7 @@ import type { WalletSummary } from '@/store/api/generated';
 export function getShortfallCents(wallet: WalletSummary, amountCents: number): number {
   return Math.max(0, amountCents - wallet.balanceCents - wallet.pendingCents);
 }
+
+export function exceedsSendLimit({ sendLimit }: WalletSummary, amountCents: number): boolean {
+  return sendLimit !== null && amountCents > sendLimit.remainingCents;
+}

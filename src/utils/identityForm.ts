@@ -1,15 +1,15 @@
-import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { isFuture } from 'date-fns/isFuture';
 import { type input, minLength, object, pipe, string, transform, trim } from 'zod/mini';
 
 import type { IdentityCheckSummary } from '@/store/api/generated';
 
+import { MIN_BIRTH_YEAR } from './birthdays';
+import { formatIsoDate } from './dates';
 import { limitCodePoints } from './formFields';
 import { legalNameField } from './walletFields';
 
 const MAX_ADDRESS_LENGTH = 300;
-const MIN_BIRTH_YEAR = 1900;
 
 export interface DateParts {
   month: string;
@@ -22,7 +22,7 @@ export function parseDateOfBirth(parts: DateParts): string | null {
   const [year, monthIndex, day] = [Number(parts.year), Number(parts.month) - 1, Number(parts.day)];
   const date = new Date(year, monthIndex, day);
   const isValid = year >= MIN_BIRTH_YEAR && isExists(year, monthIndex, day) && !isFuture(date);
-  return isValid ? format(date, 'yyyy-MM-dd') : null;
+  return isValid ? formatIsoDate(date) : null;
 }
 
 export const identitySchema = object({

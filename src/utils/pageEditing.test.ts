@@ -1,11 +1,4 @@
-import {
-  copyPage,
-  createBlock,
-  hasContent,
-  moveItem,
-  updateBlocks,
-  upsertItem,
-} from './pageEditing';
+import { copyPage, createBlock, moveItem, updateBlocks, upsertItem } from './pageEditing';
 
 const TEXT_BLOCK = { id: 'text', type: 'text', text: 'Hello' };
 const PHOTO_BLOCK = { id: 'photo', type: 'photo', mediaId: 'media' };
@@ -45,10 +38,4 @@ test.each([
 test('only the first text of a page starts as a headline', () => {
   expect(createBlock('text', BLANK_PAGE).textStyle).toBe('headline');
   expect(createBlock('text', PAGE).textStyle).toBe('handwriting');
-});
-
-test('an unfilled prompt is not content', () => {
-  const prompt = { id: 'prompt', type: 'photo', prompt: 'You two' };
-
-  expect(hasContent([{ id: 'page', blocks: [prompt] }])).toBe(false);
 });

@@ -1,7 +1,6 @@
 /** Each function returns new arrays and keeps the identity of the elements it does not change. */
 import { randomUUID } from 'expo-crypto';
 
-import { isBlockFilled } from '@/components/card/cardContent';
 import type { BlockType, PaperColor } from '@/store/api/generated';
 import type { DraftBlock, DraftPage } from '@/store/slices/drafts';
 
@@ -77,10 +76,6 @@ export function updateBlocks(
   return pages.map((page) =>
     page.id === pageId ? { ...page, blocks: update(page.blocks) } : page,
   );
-}
-
-export function hasContent(pages: DraftPage[]): boolean {
-  return pages.some((page) => page.blocks.some(isBlockFilled));
 }
 
 /** Returns the limit that `pages` exceed, in the user's words, or null. */

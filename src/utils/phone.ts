@@ -26,6 +26,10 @@ export function getPhoneRegion(phone: string): CountryCode | undefined {
   return parsePhoneNumberFromString(phone)?.country;
 }
 
+export function isUsPhone(phone: string): boolean {
+  return getPhoneRegion(phone) === 'US';
+}
+
 export function getDeviceRegion(): CountryCode {
   const { regionCode } = getLocales()[0];
   return regionCode && isSupportedCountry(regionCode) ? regionCode : DEFAULT_REGION;

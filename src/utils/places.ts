@@ -13,6 +13,10 @@ export function isApproximate(place: PlacePublic): boolean {
   return place.coordinateErrorMeters > MAX_EXACT_ERROR_METERS;
 }
 
+export function isCharity(place: PlacePublic | null): boolean {
+  return place?.category === 'charity';
+}
+
 export function joinAddressParts(...parts: string[]): string {
   return [...new Set(parts)].filter(Boolean).join(', ');
 }

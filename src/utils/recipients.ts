@@ -26,6 +26,11 @@ export function getRecipientShortName(recipient: Recipient): string {
   return recipient.name ? getFirstName(recipient.name) : formatRecipientAddress(recipient);
 }
 
+/** Returns a name that can start a sentence, which an address cannot. */
+export function getRecipientSubject(recipient: Recipient | null | undefined): string {
+  return recipient?.name ? getFirstName(recipient.name) : 'Your friend';
+}
+
 /** Returns the short name of the participant who is not the signed-in user. */
 export function getCounterpartName(drop: DropSummary): string {
   return drop.role === 'sender'

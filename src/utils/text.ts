@@ -15,6 +15,11 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Rounds down, so that only a `fraction` of 1 is "100%". */
+export function formatPercent(fraction: number): string {
+  return `${Math.floor(fraction * 100)}%`;
+}
+
 /** Appends a left-to-right mark to Hebrew or Arabic, so that a number after it is not reordered. */
 function terminateRightToLeftText(text: string): string {
   return /[\u0590-\u08ff]/.test(text) ? `${text}\u200e` : text;

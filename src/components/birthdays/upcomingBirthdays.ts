@@ -1,11 +1,10 @@
-import { format } from 'date-fns/format';
-
 import type { BirthdayContact } from '@/store/api/contacts';
 import type { DraftContent } from '@/store/slices/drafts';
 import { createPagesFromTemplate } from '@/templates/createPagesFromTemplate';
 import { MAKE_A_WISH } from '@/templates/occasions/birthday';
 import { listAddresses } from '@/utils/addresses';
 import { countDaysUntil, getNextBirthday } from '@/utils/birthdays';
+import { formatIsoDate } from '@/utils/dates';
 import { DEFAULT_DELIVERY_TIME, type DeliveryFields } from '@/utils/deliveryTime';
 import type { Recipient } from '@/utils/recipients';
 import {
@@ -27,10 +26,6 @@ export function listUpcomingBirthdays(
   return contacts
     .map((contact) => ({ ...contact, date: getNextBirthday(contact.birthday, today) }))
     .sort((first, second) => first.date.getTime() - second.date.getTime());
-}
-
-function formatIsoDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
 }
 
 /** Returns whether a draft or Drop for `recipient` is due on the birthday of `upcoming`. */

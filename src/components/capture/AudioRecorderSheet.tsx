@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
+import { getRecentLevels } from '@/utils/audioLevels';
 import { formatDuration } from '@/utils/dates';
 import { MAX_AUDIO_SECONDS } from '@/utils/mediaLimits';
 
 import { ShutterButton } from './ShutterButton';
-import { getRecentLevels } from './audioLevels';
 import { useAudioRecording } from './useAudioRecording';
 import { type CaptureSheetProps, useCaptureSubmission } from './useCaptureSubmission';
 

@@ -5,13 +5,12 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { stopPlayback } from '@/components/card/playback';
 import type { LocalMedia } from '@/store/slices/uploads';
+import { subscribeToAppState } from '@/utils/appState';
+import { buildWaveform, convertDecibelsToLevel } from '@/utils/audioLevels';
 import { MAX_AUDIO_SECONDS } from '@/utils/mediaLimits';
-
-import { buildWaveform, convertDecibelsToLevel } from './audioLevels';
 
 const METERING_INTERVAL_MS = 100;
 
@@ -82,15 +81,11 @@ export function useAudioRecording(): AudioRecording {
           : current,
       );
     }, METERING_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') {
-        void recorder.stop();
-      }
-    });
+    const removeBackgroundListener = subscribeToAppState('background', () => recorder.stop());
 
     return () => {
       clearInterval(interval);
-      subscription.remove();
+      removeBackgroundListener();
       void setRecordingMode(false);
     };
   }, [isRecording, recorder]);

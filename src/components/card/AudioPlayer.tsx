@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { type AudioSource, useAudioPlayer } from 'expo-audio';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { useMedia } from '@/hooks/useMedia';
@@ -8,7 +8,13 @@ import { formatDuration } from '@/utils/dates';
 
 import { type AudioMetadata, AudioPill } from './AudioPill';
 import type { MediaProps } from './cardContent';
-import { getPlaybackAction, type Playback, stopPlayback, usePlayback } from './playback';
+import {
+  getPlaybackAction,
+  stopPlayback,
+  usePlayback,
+  usePlayerSync,
+  type Playback,
+} from './playback';
 
 /** Fills the width of its parent. */
 export function AudioPlayer({ mediaId, media }: MediaProps): ReactNode {
@@ -42,15 +48,7 @@ export function AudioSourcePlayer({ source, durationS, waveform }: SourceProps):
 /** Holds the native player, which is released on unmount. */
 function AudioOutput({ source, playback }: { source: AudioSource; playback: Playback }): null {
   const player = useAudioPlayer(source, { updateInterval: 100 });
-  const isPaused = playback.state === 'paused';
-
-  useEffect(() => {
-    if (isPaused) {
-      player.pause();
-    } else {
-      player.play();
-    }
-  }, [player, isPaused]);
+  usePlayerSync(player, playback.state);
 
   useEventListener(player, 'playbackStatusUpdate', (status) => {
     if (status.error) {

@@ -20,7 +20,7 @@ const OPEN_FLAP_PATH = 'M7 229L163 110Q175 101 187 110L343 229Z';
 const OPEN_FLAP_OVERLAP = 8;
 const CARD_INSET = 12;
 
-export const ENVELOPE_ASPECT_RATIO = VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT;
+const ENVELOPE_ASPECT_RATIO = VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT;
 
 interface Props extends PropsWithChildren {
   width: number;

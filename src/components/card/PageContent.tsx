@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Block, CardPage, MediaPublic } from '@/store/api/generated';
 import { findArtwork } from '@/templates/artwork';
 import { lightTheme, spacing, ThemeContext } from '@/theme';
+import { isBlockFilled } from '@/utils/pageContent';
 
 import { CardBlock } from './blocks/CardBlock';
-import { isBlockFilled, type PageMode } from './cardContent';
+import type { PageMode } from './cardContent';
 
 export interface PageContentProps<PageBlock extends Block> extends PropsWithChildren {
   page: Omit<CardPage, 'blocks'> & { blocks: PageBlock[] };

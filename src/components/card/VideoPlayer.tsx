@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +9,13 @@ import { formatDuration } from '@/utils/dates';
 
 import { VideoFrame } from './VideoFrame';
 import type { MediaProps } from './cardContent';
-import { getPlaybackAction, type Playback, stopPlayback, usePlayback } from './playback';
+import {
+  getPlaybackAction,
+  stopPlayback,
+  usePlayback,
+  usePlayerSync,
+  type Playback,
+} from './playback';
 
 const TIME_UPDATE_INTERVAL_S = 0.25;
 
@@ -43,15 +49,7 @@ function VideoOutput({ source, playback }: { source: VideoSource; playback: Play
   const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_S;
   });
-  const isPaused = playback.state === 'paused';
-
-  useEffect(() => {
-    if (isPaused) {
-      player.pause();
-    } else {
-      player.play();
-    }
-  }, [player, isPaused]);
+  usePlayerSync(player, playback.state);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => playback.reportPosition(currentTime));
   useEventListener(player, 'playToEnd', stopPlayback);

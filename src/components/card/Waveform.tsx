@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme';
+import { resamplePeaks } from '@/utils/audioLevels';
 
 const BAR_WIDTH = 3;
 const BAR_PITCH = 6;
@@ -14,15 +15,6 @@ interface Props {
   /** The played fraction, from 0 to 1. */
   progress?: number;
   height?: number;
-}
-
-/** Returns `barCount` levels, each the maximum of its share of `peaks`. */
-export function resamplePeaks(peaks: readonly number[], barCount: number): number[] {
-  return Array.from({ length: barCount }, (_, index) => {
-    const start = Math.floor((index * peaks.length) / barCount);
-    const end = Math.max(start + 1, Math.floor(((index + 1) * peaks.length) / barCount));
-    return Math.max(0, ...peaks.slice(start, end));
-  });
 }
 
 /** Draws as many bars as fit the width of its parent. */

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Block, BlockTextStyle, BlockType, MediaPublic } from '@/store/api/generated';
+import type { BlockTextStyle, BlockType, MediaPublic } from '@/store/api/generated';
 import type { TextVariant } from '@/theme';
 
 /**
@@ -37,8 +37,3 @@ export const TEXT_STYLE_VARIANTS: Record<BlockTextStyle, TextVariant> = {
   body: 'body',
   handwriting: 'handwriting',
 };
-
-/** Matches the server, which removes unfilled blocks at Send. */
-export function isBlockFilled(block: Block): boolean {
-  return Boolean(block.mediaId ?? block.text?.trim());
-}

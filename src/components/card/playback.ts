@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { setAudioModeAsync } from 'expo-audio';
 import { use, useEffect, useId, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToAppState } from '@/utils/appState';
 
 let activePlayerId: string | null = null;
 const listeners = new Set<() => void>();
@@ -80,6 +81,19 @@ export function usePlayback(): Playback {
   };
 }
 
+/** Plays or pauses a native `player` to match `state`. */
+export function usePlayerSync(player: { play(): void; pause(): void }, state: PlaybackState): void {
+  const isPaused = state === 'paused';
+
+  useEffect(() => {
+    if (isPaused) {
+      player.pause();
+    } else {
+      player.play();
+    }
+  }, [player, isPaused]);
+}
+
 /** The verb of the button that calls `togglePlayback`. */
 export function getPlaybackAction(state: PlaybackState): string {
   return state === 'loading' || state === 'playing' ? 'Pause' : 'Play';
@@ -94,14 +108,10 @@ function useStopOnLeave(isActive: boolean): void {
       return;
     }
     const removeBlurListener = navigation?.addListener('blur', stopPlayback);
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') {
-        stopPlayback();
-      }
-    });
+    const removeBackgroundListener = subscribeToAppState('background', stopPlayback);
     return () => {
       removeBlurListener?.();
-      appStateSubscription.remove();
+      removeBackgroundListener();
     };
   }, [isActive, navigation]);
 }

@@ -10,6 +10,7 @@ import { useUpload } from '@/hooks/useUpload';
 import { useAppDispatch } from '@/store/hooks';
 import { retryUpload } from '@/store/slices/uploads';
 import { createStyles, radii, spacing } from '@/theme';
+import { formatPercent } from '@/utils/text';
 
 import { ProgressBar } from './ProgressBar';
 
@@ -44,9 +45,7 @@ export function BlockUploadStatus({ mediaId, onReplace }: Props): ReactNode {
     );
   }
 
-  const label = isOnline
-    ? `Uploading ${Math.floor(progress * 100)}%`
-    : 'Uploads when you’re online';
+  const label = isOnline ? `Uploading ${formatPercent(progress)}` : 'Uploads when you’re online';
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.progress}>
       {isOnline ? (

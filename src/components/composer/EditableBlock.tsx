@@ -2,11 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardBlock } from '@/components/card/blocks/CardBlock';
-import { BLOCK_LABELS, isBlockFilled } from '@/components/card/cardContent';
+import { BLOCK_LABELS } from '@/components/card/cardContent';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import type { DraftBlock } from '@/store/slices/drafts';
 import { createStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { isBlockFilled } from '@/utils/pageContent';
 
 import { BlockUploadStatus } from './BlockUploadStatus';
 

@@ -8,8 +8,8 @@ import { useAppSelector } from '@/store/hooks';
 import type { DraftPage } from '@/store/slices/drafts';
 import { selectUpload, selectUploadProgress, type Upload } from '@/store/slices/uploads';
 import type { RootState } from '@/store/types';
-import { listMediaIds } from '@/store/uploads/selectors';
 import { createStyles, lightTheme, ThemeContext } from '@/theme';
+import { listMediaIds } from '@/utils/pageContent';
 
 import { ProgressBar } from './ProgressBar';
 

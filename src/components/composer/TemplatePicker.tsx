@@ -5,12 +5,13 @@ import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useSheet } from '@/hooks/useSheet';
 import type { Draft, DraftPage } from '@/store/slices/drafts';
-import { TemplateSheet } from '@/templates/TemplateSheet';
 import { createPagesFromTemplate } from '@/templates/createPagesFromTemplate';
 import type { Template } from '@/templates/types';
-import { hasContent, MAX_PAGE_COUNT } from '@/utils/pageEditing';
+import { hasContent } from '@/utils/pageContent';
+import { MAX_PAGE_COUNT } from '@/utils/pageEditing';
 import { formatCount } from '@/utils/text';
 
+import { TemplateSheet } from './TemplateSheet';
 import type { CardEditor } from './useCardEditor';
 
 interface Props extends SheetControlProps {

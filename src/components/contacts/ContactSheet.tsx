@@ -45,7 +45,7 @@ export function ContactSheet({ edit, ...sheetProps }: ContactEditor['props']): R
   return (
     <>
       <EditorSheet {...sheetProps} title={edit.title} discardTitle="Discard what you typed?">
-        <ContactForm
+        <ContactEditForm
           key={edit.contactId}
           edit={edit}
           onClose={sheetProps.onClose}
@@ -73,7 +73,7 @@ interface FormProps {
   onRemove: () => void;
 }
 
-function ContactForm({ edit, onClose, onRemove }: FormProps): ReactNode {
+function ContactEditForm({ edit, onClose, onRemove }: FormProps): ReactNode {
   const profile = useProfile();
   const [saveContact, { isLoading, error }] = useSaveContactMutation();
   const { control, handleSubmit, formState } = useForm({

@@ -15,16 +15,13 @@ import { formatCentsShort } from '@/utils/money';
 import { getCounterpartName } from '@/utils/recipients';
 import { joinDetails } from '@/utils/text';
 
-import { getExpiryWarning, getStatusBadge, isSealed } from './dropStatus';
+import { getExpiryWarning, getStatusBadge, isSealed, SEALED_APPEARANCE } from './dropStatus';
 
 export const ENVELOPE_HEIGHT = 160;
 
 // The width of the margins and the postage, and the average width of a handwritten character.
 const RESERVED_WIDTH = 244;
 const CHARACTER_WIDTH = 12;
-
-// A sealed envelope does not give away the kind of gift.
-const SEALED_APPEARANCE = { icon: 'gift-outline', tint: 'tintYellow' } as const;
 
 interface Props {
   drop: DropSummary;

@@ -2,10 +2,15 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { DropStatus, DropSummary } from '@/store/api/generated';
+import { formatDate } from '@/utils/dates';
 import { formatCentsShort } from '@/utils/money';
+import { isCharity } from '@/utils/places';
 import { formatCount } from '@/utils/text';
 
 const EXPIRY_WARNING_DAYS = 30;
+
+/** Replaces the category's icon and tint, which would reveal the kind of gift. */
+export const SEALED_APPEARANCE = { icon: 'gift-outline', tint: 'tintYellow' } as const;
 
 const STATUS_BADGES: Record<DropStatus, BadgeProps> = {
   draft: { label: 'Draft', tint: 'surface' },
@@ -28,15 +33,19 @@ export function isRedeemable(drop: DropSummary): boolean {
 
 /** "$45 at Da Michele" */
 export function formatGift({ amountCents, place }: DropSummary): string {
-  const preposition = place?.category === 'charity' ? 'to' : 'at';
+  const preposition = isCharity(place) ? 'to' : 'at';
   return `${formatCentsShort(amountCents ?? 0)} ${preposition} ${place?.name}`;
+}
+
+export function formatExpiry(expiresAt: string): string {
+  return `Use by ${formatDate(expiresAt)}`;
 }
 
 export function getStatusBadge(drop: DropSummary): BadgeProps {
   if (drop.status === 'sent' && drop.role === 'recipient') {
     return { label: 'New', tint: 'accent' };
   }
-  if (drop.status === 'redeemed' && drop.place?.category === 'charity') {
+  if (drop.status === 'redeemed' && isCharity(drop.place)) {
     return { label: 'Donated', tint: 'surface' };
   }
   return STATUS_BADGES[drop.status];

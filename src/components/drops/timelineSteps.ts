@@ -5,8 +5,11 @@ import type { DropDetail } from '@/store/api/generated';
 import { formatDate, formatDayAndTime } from '@/utils/dates';
 import { formatDeliveryTime } from '@/utils/deliveryTime';
 import { formatCents } from '@/utils/money';
+import { isCharity } from '@/utils/places';
 import { formatRecipientAddress, getCounterpartName, getDropRecipient } from '@/utils/recipients';
 import { joinDetails } from '@/utils/text';
+
+import { formatExpiry } from './dropStatus';
 
 export interface TimelineStep {
   id: 'delivery' | 'invite' | 'open' | 'move' | 'redemption' | 'charityPayment' | 'refund';
@@ -117,7 +120,7 @@ function getMoveStep(drop: DropDetail): TimelineStep | null {
 function getRedemptionStep(drop: DropDetail): TimelineStep | null {
   const step = { id: 'redemption', icon: 'ticket-outline' } as const;
   if (drop.redeemedAt) {
-    const title = drop.place?.category === 'charity' ? 'Donated' : 'Redeemed';
+    const title = isCharity(drop.place) ? 'Donated' : 'Redeemed';
     return {
       ...step,
       state: 'done',
@@ -130,7 +133,7 @@ function getRedemptionStep(drop: DropDetail): TimelineStep | null {
       ...step,
       state: 'upcoming',
       title: 'Not redeemed yet',
-      detail: `Use by ${formatDate(drop.expiresAt)}`,
+      detail: formatExpiry(drop.expiresAt),
     };
   }
   return null;

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatDay } from '@/utils/dates';
 import { getRecipientShortName } from '@/utils/recipients';
 
-/** The way to Birthdays while none is soon. */
+/** Links to Birthdays in place of BirthdaysSection. */
 export function BirthdaysLink({ next }: { next: UpcomingBirthday | undefined }): ReactNode {
   const navigation = useNavigation();
 

@@ -10,7 +10,7 @@ import { rankPlaces } from '@/utils/placeRanking';
 
 import { getPlaceOrigin, type SearchOrigin, useDefaultOrigin } from './searchOrigin';
 
-export type PlaceTab = 'results' | 'favorites';
+type PlaceTab = 'results' | 'favorites';
 
 export interface PlaceSearchOptions {
   categories: PlaceCategory[];

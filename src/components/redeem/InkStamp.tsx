@@ -5,7 +5,7 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { createStyles, spacing } from '@/theme';
 
-/** A rubber-stamp imprint, which lands on its parent when it appears. */
+/** A rubber-stamp imprint, which scales down onto its parent on mount. */
 export function InkStamp({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();

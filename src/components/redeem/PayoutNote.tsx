@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useProfile } from '@/session/ProfileContext';
-import { getPhoneRegion } from '@/utils/phone';
+import { isUsPhone } from '@/utils/phone';
 
 /** Tells a recipient whose number is not a US one how money leaves their wallet. */
 export function PayoutNote(): ReactNode {
-  if (getPhoneRegion(useProfile().phone) === 'US') {
+  if (isUsPhone(useProfile().phone)) {
     return null;
   }
   return (

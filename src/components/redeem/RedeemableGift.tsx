@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { formatExpiry } from '@/components/drops/dropStatus';
 import { PlaceMap } from '@/components/maps/PlaceMap';
 import { PlaceAddressCard } from '@/components/places/PlaceAddressCard';
 import { StepList } from '@/components/places/StepList';
@@ -20,7 +21,7 @@ import { PayoutNote } from './PayoutNote';
 import { RedeemCode } from './RedeemCode';
 import { Ticket } from './Ticket';
 import { VenueTicket } from './VenueTicket';
-import { formatExpiry, type Gift } from './gift';
+import type { Gift } from './gift';
 
 interface Props {
   gift: Gift;
@@ -49,7 +50,7 @@ export function RedeemableGift({ gift, code, onRefresh }: Props): ReactNode {
       {redeemUrl ? (
         <VenueTicket gift={gift} code={code} url={redeemUrl} />
       ) : (
-        <Ticket gift={gift} tint="tintYellow" caption={formatExpiry(gift)}>
+        <Ticket gift={gift} tint="tintYellow" caption={formatExpiry(gift.expiresAt)}>
           <RedeemCode code={code} />
         </Ticket>
       )}

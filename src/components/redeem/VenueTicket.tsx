@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Circle } from 'react-native-svg';
 
+import { formatExpiry } from '@/components/drops/dropStatus';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,7 @@ import { lightColors, radii, spacing, useTheme } from '@/theme';
 import { formatCents } from '@/utils/money';
 
 import { RedeemCode } from './RedeemCode';
-import { formatExpiry, type Gift } from './gift';
+import type { Gift } from './gift';
 
 // Enough for a notch to cover the card's outline.
 const NOTCH_OVERHANG = 2;
@@ -52,7 +53,7 @@ export function VenueTicket({ gift, code, url }: Props): ReactNode {
         />
       </View>
       <RedeemCode code={code} isProminent />
-      <Text variant="secondary">{formatExpiry(gift)}</Text>
+      <Text variant="secondary">{formatExpiry(gift.expiresAt)}</Text>
     </Card>
   );
 }

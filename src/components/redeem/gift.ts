@@ -1,5 +1,4 @@
 import type { DropDetail, DropSummary, PlacePublic } from '@/store/api/generated';
-import { formatDate } from '@/utils/dates';
 
 /** A delivered Drop, which has every field that a draft may lack. */
 export type Gift<Drop extends DropSummary = DropDetail> = Drop & {
@@ -8,10 +7,6 @@ export type Gift<Drop extends DropSummary = DropDetail> = Drop & {
   expiresAt: string;
 };
 
-export function isGift<Drop extends DropSummary>(drop: Drop | undefined): drop is Gift<Drop> {
-  return Boolean(drop?.place && drop.amountCents && drop.expiresAt);
-}
-
-export function formatExpiry({ expiresAt }: Gift): string {
-  return `Use by ${formatDate(expiresAt)}`;
+export function isGift<Drop extends DropSummary>(drop: Drop): drop is Gift<Drop> {
+  return Boolean(drop.place && drop.amountCents && drop.expiresAt);
 }

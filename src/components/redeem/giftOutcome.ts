@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tint } from '@/theme';
 import { formatCents } from '@/utils/money';
+import { isCharity } from '@/utils/places';
 import { getCounterpartName } from '@/utils/recipients';
 
 import type { Gift } from './gift';
@@ -55,7 +56,7 @@ export function describeOutcome(gift: Gift): GiftOutcome {
       movements: [{ icon: 'arrow-undo-outline', tint: 'tintBlue', ...refund }],
     };
   }
-  if (gift.place.redemptionRoute === 'donation') {
+  if (isCharity(gift.place)) {
     const donation = {
       title: gift.isDonationPaid ? `${amount} reached the charity` : `${amount} is on its way`,
       subtitle: `A gift from ${senderName} to ${gift.place.name}`,

@@ -1,4 +1,4 @@
-import { isSealed } from '@/components/drops/dropStatus';
+import { isSealed, SEALED_APPEARANCE } from '@/components/drops/dropStatus';
 import { buildPlacePin, type Pin } from '@/components/maps/markers';
 import type { DropSummary } from '@/store/api/generated';
 import { roundCoordinates } from '@/utils/coordinates';
@@ -7,7 +7,7 @@ import { joinDetails } from '@/utils/text';
 
 import type { Gift } from './gift';
 
-// About 10 km: like its envelope's postmark, a sealed gift's pin gives away only the city.
+// About 10 km: like its envelope's postmark, a sealed gift's pin reveals only the city.
 const SEALED_DECIMAL_COUNT = 1;
 /** The zoom at which that rounding is smaller than a pin. */
 export const SEALED_MAX_ZOOM = 8;
@@ -16,14 +16,7 @@ export function buildGiftPin(gift: Gift<DropSummary>, isSelected: boolean): Pin 
   const { id, place, amountCents } = gift;
   if (isSealed(gift)) {
     const coordinates = roundCoordinates(place, SEALED_DECIMAL_COUNT);
-    return {
-      id,
-      label: 'A surprise',
-      icon: 'gift-outline',
-      tint: 'tintYellow',
-      isSelected,
-      ...coordinates,
-    };
+    return { id, label: 'A surprise', isSelected, ...SEALED_APPEARANCE, ...coordinates };
   }
   const label = joinDetails(formatCentsShort(amountCents), place.name);
   return { ...buildPlacePin(place, isSelected), id, label };

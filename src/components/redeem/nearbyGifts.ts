@@ -1,6 +1,7 @@
 import type { Coordinates } from '@/services/location';
 import type { DropSummary } from '@/store/api/generated';
 import { getDistanceMeters } from '@/utils/distance';
+import { isCharity } from '@/utils/places';
 
 import type { Gift } from './gift';
 
@@ -22,8 +23,6 @@ export function findNearbyGift(
   position: Coordinates,
 ): Gift<DropSummary> | undefined {
   return sortByDistance(gifts, position).find(
-    ({ place }) =>
-      place.redemptionRoute !== 'donation' &&
-      getDistanceMeters(position, place) <= NEARBY_RADIUS_METERS,
+    ({ place }) => !isCharity(place) && getDistanceMeters(position, place) <= NEARBY_RADIUS_METERS,
   );
 }

@@ -5,7 +5,7 @@ import { playSuccessHaptic } from '@/services/haptics';
 import type { DropStatus } from '@/store/api/generated';
 
 /** Plays a haptic and tells screen readers when a gift on screen becomes redeemed. */
-export function useRedemptionFeedback(status: DropStatus | undefined): void {
+export function useRedemptionFeedback(status: DropStatus): void {
   const previousStatusRef = useRef(status);
 
   useEffect(() => {

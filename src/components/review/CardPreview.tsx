@@ -7,9 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheet } from '@/hooks/useSheet';
 import type { DraftPage } from '@/store/slices/drafts';
+import { getFilledPages } from '@/utils/pageContent';
 
 import { CardFan } from './CardFan';
-import { getFilledPages } from './cardSummary';
 
 interface Props {
   pages: DraftPage[];

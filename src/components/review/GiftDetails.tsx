@@ -15,11 +15,7 @@ import { type Draft, updateDraft } from '@/store/slices/drafts';
 import { type DeliveryFields, formatInTimeZone } from '@/utils/deliveryTime';
 import { formatCents } from '@/utils/money';
 import { describeRedemptionRoute } from '@/utils/places';
-import {
-  formatRecipientAddress,
-  getRecipientName,
-  getRecipientShortName,
-} from '@/utils/recipients';
+import { formatRecipientAddress, getRecipientName, getRecipientSubject } from '@/utils/recipients';
 import { joinDetails } from '@/utils/text';
 import { formatTimeZone, resolveTimeZone } from '@/utils/timeZones';
 
@@ -45,7 +41,7 @@ function describePlace({ place, recipient }: Draft): RowText {
   if (!place) {
     return { title: 'Where to?', subtitle: 'Choose a place' };
   }
-  const name = recipient?.name ? getRecipientShortName(recipient) : 'Your friend';
+  const name = getRecipientSubject(recipient);
   return { title: place.name, subtitle: describeRedemptionRoute(place, name) };
 }
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import type { Draft } from '@/store/slices/drafts';
-import { getPhoneRegion } from '@/utils/phone';
+import { countUnfilledPrompts, getFilledPages } from '@/utils/pageContent';
+import { isUsPhone } from '@/utils/phone';
+import { isCharity } from '@/utils/places';
 import { formatCount } from '@/utils/text';
-
-import { countUnfilledPrompts, getFilledPages } from './cardSummary';
 
 interface Props {
   draft: Draft;
@@ -45,8 +45,7 @@ export function UnfilledPromptsNotice({
 }
 
 export function NonUsNumberNotice({ draft: { recipient, place } }: Props): ReactNode {
-  const isDonation = place?.redemptionRoute === 'donation';
-  if (!recipient?.phone || getPhoneRegion(recipient.phone) === 'US' || isDonation) {
+  if (!recipient?.phone || isUsPhone(recipient.phone) || isCharity(place)) {
     return null;
   }
   return (

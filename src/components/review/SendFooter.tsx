@@ -56,7 +56,7 @@ export function SendFooter({ draft, status }: Props): ReactNode {
   const json = serializeDraft(draft);
   const [submittedJson, setSubmittedJson] = useState<string>();
 
-  const sending = useExclusiveAction(async () => {
+  const submission = useExclusiveAction(async () => {
     setSubmittedJson(json);
     try {
       const drop = await dispatch(sendDraft(draft));
@@ -76,12 +76,12 @@ export function SendFooter({ draft, status }: Props): ReactNode {
   });
   const isBlocked = status.type === 'blocked';
   // An edit outdates an error, except the one that reports another device's edit.
-  const isErrorCurrent = json === submittedJson || isConflictError(sending.error);
-  const visibleError = isErrorCurrent && !isBlocked ? sending.error : undefined;
+  const isErrorCurrent = json === submittedJson || isConflictError(submission.error);
+  const visibleError = isErrorCurrent && !isBlocked ? submission.error : undefined;
   const canRetry = isRetryableError(visibleError);
 
   // An unanswered Send may have taken its hold already, which would look like a shortfall.
-  if (status.type === 'needs_funds' && !canRetry && !sending.isRunning) {
+  if (status.type === 'needs_funds' && !canRetry && !submission.isRunning) {
     const { message, shortfallCents } = status;
     return (
       <>
@@ -101,7 +101,7 @@ export function SendFooter({ draft, status }: Props): ReactNode {
         <ErrorText message={getSendErrorMessage(visibleError)} align="center" />
       ) : (
         <StatusText
-          message={sending.isRunning ? 'Sealing your card…' : status.message}
+          message={submission.isRunning ? 'Sealing your card…' : status.message}
           isMuted={status.type === 'ready'}
         />
       )}
@@ -109,8 +109,8 @@ export function SendFooter({ draft, status }: Props): ReactNode {
         label={canRetry ? 'Retry' : getSendLabel(draft)}
         icon={canRetry ? 'refresh-outline' : 'paper-plane-outline'}
         disabled={isBlocked}
-        isLoading={sending.isRunning}
-        onPress={sending.run}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
       />
     </>
   );

@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUpload } from '@/hooks/useUpload';
 import { useAppDispatch } from '@/store/hooks';
 import { retryUpload, type Upload } from '@/store/slices/uploads';
+import { formatPercent } from '@/utils/text';
 
 interface Props {
   upload: Upload;
@@ -25,9 +26,7 @@ export function UploadNotice({ upload: { id, kind }, onEditCard }: Props): React
         tint="tintBlue"
         title={BLOCK_LABELS[kind]}
         subtitle={
-          isOnline
-            ? `Uploading · ${Math.floor(progress * 100)}%`
-            : 'Uploads when you’re back online'
+          isOnline ? `Uploading · ${formatPercent(progress)}` : 'Uploads when you’re back online'
         }
       />
     );

@@ -2,12 +2,12 @@ import type { WalletSummary } from '@/store/api/generated';
 import type { DraftContent } from '@/store/slices/drafts';
 import type { Upload } from '@/store/slices/uploads';
 import { validateDeliveryTime } from '@/utils/deliveryTime';
-import { getShortfallCents } from '@/utils/funding';
+import { exceedsSendLimit, getShortfallCents } from '@/utils/funding';
 import { formatCents } from '@/utils/money';
+import { getFilledPages } from '@/utils/pageContent';
+import { isCharity } from '@/utils/places';
 import { formatCount } from '@/utils/text';
 import { formatArrival } from '@/utils/transfers';
-
-import { getFilledPages } from './cardSummary';
 
 export type SendStatus =
   | { type: 'ready' | 'needs_identity' | 'blocked'; message: string }
@@ -52,7 +52,7 @@ function findTransferProblem({ unfinishedUploads, isOnline }: SendConditions): s
 
 /** Checks identity before the balance, as the server does. */
 function findWalletProblem(wallet: WalletSummary, amountCents: number): SendStatus | null {
-  if (wallet.sendLimit && amountCents > wallet.sendLimit.remainingCents) {
+  if (exceedsSendLimit(wallet, amountCents)) {
     return { type: 'needs_identity', message: 'This amount needs a verified identity.' };
   }
   const shortfallCents = getShortfallCents(wallet, amountCents);
@@ -75,6 +75,6 @@ export function getSendStatus(conditions: SendConditions): SendStatus {
     return { type: 'blocked', message: problem };
   }
   const walletProblem = wallet && findWalletProblem(wallet, draft.amountCents ?? 0);
-  const verb = draft.place?.category === 'charity' ? 'opened' : 'used';
+  const verb = isCharity(draft.place) ? 'opened' : 'used';
   return walletProblem ?? { type: 'ready', message: `Never ${verb}? It comes back to you.` };
 }

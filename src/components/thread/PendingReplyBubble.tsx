@@ -9,6 +9,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { discardReply, retryReply } from '@/store/replies/thunks';
 import type { PendingReply } from '@/store/slices/replies';
 import { spacing } from '@/theme';
+import { formatPercent } from '@/utils/text';
 
 import { ReplyBubble } from './ReplyBubble';
 
@@ -29,7 +30,7 @@ export function PendingReplyBubble({ reply }: Props): ReactNode {
     if (!isOnline) {
       return 'Waiting for a connection';
     }
-    return upload.state === 'done' ? 'Sending…' : `Sending… ${Math.round(upload.progress * 100)}%`;
+    return upload.state === 'done' ? 'Sending…' : `Sending… ${formatPercent(upload.progress)}`;
   }
 
   return (

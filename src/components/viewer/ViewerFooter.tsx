@@ -9,12 +9,12 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import type { DropDetail } from '@/store/api/generated';
 import { spacing } from '@/theme';
 
-import { getGiftOutcome } from './giftOutcome';
+import { getOutcomeNotice } from './outcomeNotice';
 
 export function ViewerFooter({ drop }: { drop: DropDetail }): ReactNode {
   const navigation = useNavigation();
   const buttonSize = useIsCompactScreen() ? 'small' : 'regular';
-  const outcome = getGiftOutcome(drop);
+  const outcome = getOutcomeNotice(drop);
   const isRecipient = drop.role === 'recipient';
   const canRedeem = isRecipient && isRedeemable(drop);
   const hasUnreadReply = drop.unreadReplyCount > 0;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import type { WalletSummary } from '@/store/api/generated';
-import { getShortfallCents } from '@/utils/funding';
+import { exceedsSendLimit, getShortfallCents } from '@/utils/funding';
 import { formatCents, formatCentsShort } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatArrival } from '@/utils/transfers';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Says whether the wallet covers a gift of `amountCents`. */
 export function BalanceNotice({ wallet, amountCents }: Props): ReactNode {
-  const { balanceCents, pendingCents, pendingExpectedAt, sendLimit } = wallet;
+  const { balanceCents, pendingCents, pendingExpectedAt } = wallet;
   const balanceText = `Wallet balance ${formatCents(balanceCents)}`;
   const shortfallCents = getShortfallCents(wallet, amountCents);
 
@@ -52,7 +52,7 @@ export function BalanceNotice({ wallet, amountCents }: Props): ReactNode {
       tint="surface"
       title={balanceText}
       subtitle={
-        sendLimit && amountCents > sendLimit.remainingCents
+        exceedsSendLimit(wallet, amountCents)
           ? 'This amount needs an ID check'
           : `${formatCents(balanceCents - amountCents)} left after this Drop`
       }

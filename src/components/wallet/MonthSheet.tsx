@@ -5,7 +5,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { useListStatementsQuery } from '@/store/api/wallet';
-import { formatMonth } from '@/utils/months';
+import { formatMonth } from '@/utils/dates';
 
 import { ChoiceRow } from './ChoiceRow';
 

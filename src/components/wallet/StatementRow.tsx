@@ -12,8 +12,8 @@ import type { StatementSummary } from '@/store/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { shareStatement } from '@/store/statements';
 import { useTheme } from '@/theme';
+import { formatMonth } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
-import { formatMonth } from '@/utils/months';
 import { formatCount } from '@/utils/text';
 
 export function StatementRow({ statement }: { statement: StatementSummary }): ReactNode {

@@ -13,7 +13,7 @@ import { useSheet } from '@/hooks/useSheet';
 import type { TransactionType } from '@/store/api/generated';
 import { useListTransactionPagesInfiniteQuery } from '@/store/api/wallet';
 import { spacing } from '@/theme';
-import { formatMonth } from '@/utils/months';
+import { formatMonth } from '@/utils/dates';
 
 import { MonthSheet } from './MonthSheet';
 import { TransactionRow } from './TransactionRow';

@@ -1,32 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { toast } from 'sonner-native';
 
+import { DropLoader } from '@/components/drops/DropLoader';
+import { formatGift } from '@/components/drops/dropStatus';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { VISITABLE_CATEGORIES } from '@/components/places/categories';
 import { getRecipientGuide } from '@/components/places/redemptionGuides';
-import { isGift } from '@/components/redeem/gift';
+import { isGift, type Gift } from '@/components/redeem/gift';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
 import { Header } from '@/components/ui/Header';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Screen } from '@/components/ui/Screen';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/types';
-import { useGetDropQuery, useMoveDropMutation } from '@/store/api/drops';
+import { useMoveDropMutation } from '@/store/api/drops';
 import type { PlacePublic } from '@/store/api/generated';
 import { formatCentsShort } from '@/utils/money';
 import { getCounterpartName } from '@/utils/recipients';
 
-export function ChangePlaceScreen({ route, navigation }: ScreenProps<'ChangePlace'>): ReactNode {
-  const { dropId } = route.params;
-  const dropQuery = useGetDropQuery({ dropId });
-  const drop = dropQuery.currentData;
+const TITLE = 'Change place';
+
+export function ChangePlaceScreen({ route }: ScreenProps<'ChangePlace'>): ReactNode {
+  return (
+    <DropLoader
+      dropId={route.params.dropId}
+      title={TITLE}
+      skeleton={<RowsSkeleton heroHeight={150} />}
+    >
+      {(drop) => isGift(drop) && <NewPlacePicker gift={drop} />}
+    </DropLoader>
+  );
+}
+
+function NewPlacePicker({ gift }: { gift: Gift }): ReactNode {
+  const navigation = useNavigation();
   const [moveDrop, moveRequest] = useMoveDropMutation();
   const [newPlace, setNewPlace] = useState<PlacePublic>();
   const confirmationSheet = useSheet();
 
   function choosePlace(place: PlacePublic): void {
-    if (place.id === drop?.placeId) {
+    if (place.id === gift.placeId) {
       navigation.goBack();
       return;
     }
@@ -36,7 +49,7 @@ export function ChangePlaceScreen({ route, navigation }: ScreenProps<'ChangePlac
   }
 
   async function moveGift(place: PlacePublic): Promise<void> {
-    const { error } = await moveDrop({ dropId, moveRequest: { placeId: place.id } });
+    const { error } = await moveDrop({ dropId: gift.id, moveRequest: { placeId: place.id } });
     if (!error) {
       confirmationSheet.close();
       toast.success(`Moved to ${place.name}`);
@@ -44,28 +57,21 @@ export function ChangePlaceScreen({ route, navigation }: ScreenProps<'ChangePlac
     }
   }
 
-  if (!isGift(drop)) {
-    return (
-      <Screen header={<Header title="Change place" />}>
-        <QueryFallback query={dropQuery} skeleton={<RowsSkeleton heroHeight={150} />} />
-      </Screen>
-    );
-  }
-  const amount = formatCentsShort(drop.amountCents);
+  const amount = formatCentsShort(gift.amountCents);
   return (
     <>
       <PlacePicker
-        header={<Header overline={`${amount} at ${drop.place.name}`} title="Change place" />}
+        header={<Header overline={formatGift(gift)} title={TITLE} />}
         categories={VISITABLE_CATEGORIES}
-        currentPlace={drop.place}
+        currentPlace={gift.place}
         initialSelection={null}
-        getGuide={(place) => getRecipientGuide(place, drop.amountCents)}
+        getGuide={(place) => getRecipientGuide(place, gift.amountCents)}
         onChoose={choosePlace}
       />
       {newPlace && (
         <ConfirmationSheet
           title={`Move it to ${newPlace.name}?`}
-          message={`Your ${amount}, your code and the expiry date stay the same. ${getCounterpartName(drop)} sees that the gift moved, but not where to.`}
+          message={`Your ${amount}, your code and the expiry date stay the same. ${getCounterpartName(gift)} sees that the gift moved, but not where to.`}
           confirmLabel="Move my gift"
           isLoading={moveRequest.isLoading}
           error={moveRequest.error}

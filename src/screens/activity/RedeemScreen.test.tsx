@@ -48,6 +48,12 @@ describe('ticket', () => {
     expect(await screen.findByText('No US bank?')).toBeVisible();
   });
 
+  test('explains a Drop that the server no longer returns', async () => {
+    await renderScreen('Redeem', { dropId: DROP_ID });
+
+    expect(await screen.findByText('This Drop is gone')).toBeVisible();
+  });
+
   test('hides the gift of a sealed Drop', async () => {
     await renderRedeemScreen({ status: 'sent', openedAt: null, redeemCode: null });
 

@@ -1,38 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DropLoader } from '@/components/drops/DropLoader';
 import { isRedeemable, isSealed } from '@/components/drops/dropStatus';
 import { RedeemableGift } from '@/components/redeem/RedeemableGift';
 import { SettledGift } from '@/components/redeem/SettledGift';
-import { isGift } from '@/components/redeem/gift';
+import { isGift, type Gift } from '@/components/redeem/gift';
 import { useRedemptionFeedback } from '@/components/redeem/useRedemptionFeedback';
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/navigation/types';
-import { useGetDropQuery } from '@/store/api/drops';
 
-export function RedeemScreen({ route, navigation }: ScreenProps<'Redeem'>): ReactNode {
-  const { dropId } = route.params;
-  const dropQuery = useGetDropQuery({ dropId });
-  const drop = dropQuery.currentData;
-  useRedemptionFeedback(drop?.status);
+const TITLE = 'Your gift';
 
-  if (!isGift(drop)) {
+export function RedeemScreen({ route }: ScreenProps<'Redeem'>): ReactNode {
+  return (
+    <DropLoader
+      dropId={route.params.dropId}
+      title={TITLE}
+      skeleton={<RowsSkeleton heroHeight={190} rowCount={2} />}
+    >
+      {(drop, refetch) => isGift(drop) && <Redemption gift={drop} onRefresh={refetch} />}
+    </DropLoader>
+  );
+}
+
+function Redemption({ gift, onRefresh }: { gift: Gift; onRefresh: () => unknown }): ReactNode {
+  const navigation = useNavigation<ScreenProps<'Redeem'>['navigation']>();
+  useRedemptionFeedback(gift.status);
+
+  if (isSealed(gift)) {
     return (
-      <Screen header={<Header title="Your gift" />}>
-        <QueryFallback
-          query={dropQuery}
-          skeleton={<RowsSkeleton heroHeight={190} rowCount={2} />}
-        />
-      </Screen>
-    );
-  }
-  if (isSealed(drop)) {
-    return (
-      <Screen header={<Header title="Your gift" />}>
+      <Screen header={<Header title={TITLE} />}>
         <EmptyState
           icon="gift-outline"
           title="The card comes first"
@@ -40,16 +42,16 @@ export function RedeemScreen({ route, navigation }: ScreenProps<'Redeem'>): Reac
           action={
             <Button
               label="Open the card"
-              onPress={() => navigation.replace('DropViewer', { dropId })}
+              onPress={() => navigation.replace('DropViewer', { dropId: gift.id })}
             />
           }
         />
       </Screen>
     );
   }
-  return isRedeemable(drop) && drop.redeemCode ? (
-    <RedeemableGift gift={drop} code={drop.redeemCode} onRefresh={dropQuery.refetch} />
+  return isRedeemable(gift) && gift.redeemCode ? (
+    <RedeemableGift gift={gift} code={gift.redeemCode} onRefresh={onRefresh} />
   ) : (
-    <SettledGift gift={drop} />
+    <SettledGift gift={gift} />
   );
 }

@@ -23,7 +23,8 @@ import type { BlockType } from '@/store/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { type Draft, type DraftBlock, selectDraft } from '@/store/slices/drafts';
 import { SCREEN_MARGIN, spacing } from '@/theme';
-import { createBlock, hasContent } from '@/utils/pageEditing';
+import { hasContent } from '@/utils/pageContent';
+import { createBlock } from '@/utils/pageEditing';
 
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
 

@@ -9,13 +9,13 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/drafts';
 import { moveDeliveryToZone } from '@/utils/deliveryZone';
-import { getFirstName } from '@/utils/names';
+import { getRecipientSubject } from '@/utils/recipients';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactNode {
   const draft = useAppSelector((state) => selectDraft(state, route.params.draftId));
   const completeStep = useCompleteStep(route.params, 'Amount');
   const currentPlace = draft?.place ?? null;
-  const recipientName = draft?.recipient?.name ? getFirstName(draft.recipient.name) : 'Your friend';
+  const recipientName = getRecipientSubject(draft?.recipient);
 
   return (
     <PlacePicker

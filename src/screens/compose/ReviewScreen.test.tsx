@@ -37,10 +37,24 @@ beforeEach(() => {
   mockServer.setResponse('GET /wallet', buildWallet({ balanceCents: 10_000 }));
 });
 
-test('shows how the place is redeemed and what stays in the wallet', async () => {
+test('shows how the gift is redeemed', async () => {
   await renderReview();
+
   expect(screen.getByText('Maya checks in there to get it')).toBeVisible();
+});
+
+test('shows the balance that remains after Send', async () => {
+  await renderReview();
+
   expect(screen.getByText('No fee · $75.00 left in your wallet')).toBeVisible();
+});
+
+test('shows the reason for a negative balance', async () => {
+  mockServer.setResponse('GET /wallet', buildWallet({ balanceCents: -1500 }));
+
+  await renderReview();
+
+  expect(screen.getByText('Your bank returned a top-up')).toBeVisible();
 });
 
 test('Send leads to the confirmation, and then to Sent', async () => {

@@ -12,6 +12,7 @@ import { SendFooter } from '@/components/review/SendFooter';
 import { UploadNotice } from '@/components/review/UploadNotice';
 import { getSendStatus } from '@/components/review/sendStatus';
 import { Screen } from '@/components/ui/Screen';
+import { NegativeBalanceNotice } from '@/components/wallet/NegativeBalanceNotice';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
@@ -19,7 +20,8 @@ import type { ScreenProps } from '@/navigation/types';
 import { useGetWalletQuery } from '@/store/api/wallet';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/drafts';
-import { listMediaIds, selectUnfinishedUploads } from '@/store/uploads/selectors';
+import { selectUnfinishedUploads } from '@/store/uploads/selectors';
+import { listMediaIds } from '@/utils/pageContent';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactNode {
   const { draftId } = route.params;
@@ -47,6 +49,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
       footer={<SendFooter draft={draft} status={status} />}
     >
       <CopyNotice draft={draft} />
+      {wallet && <NegativeBalanceNotice balanceCents={wallet.balanceCents} />}
       <CardPreview pages={draft.pages} onEdit={editCard} />
       {unfinishedUploads.map((upload) => (
         <UploadNotice key={upload.id} upload={upload} onEditCard={editCard} />

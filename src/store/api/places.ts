@@ -4,7 +4,7 @@ import { rankPlaces } from '@/utils/placeRanking';
 import { generatedApi, type ItemListPlacePublic, type PlacePublic } from './generated';
 import { KEEP_CACHED } from './offlineCache';
 
-export const placesApi = generatedApi.enhanceEndpoints({
+const placesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     searchPlaces: {
       transformResponse: (response: ItemListPlacePublic, _meta, { q }) => ({

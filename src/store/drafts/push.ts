@@ -10,12 +10,12 @@ import {
 } from '@/store/slices/drafts';
 import { restartUploads, selectUploads } from '@/store/slices/uploads';
 import type { AppThunk } from '@/store/types';
-import { listMediaIds } from '@/store/uploads/selectors';
+import { listMediaIds } from '@/utils/pageContent';
 
 import { serializeDraft } from './conversion';
 import { selectHasUnsavedChanges, selectSyncRecord } from './selectors';
 
-/** Returns whether `error` is the server's verdict on one draft, and no outage or session fault. */
+/** Returns whether `error` concerns one draft, and not the connection or the session. */
 function isDraftRejection(error: unknown): boolean {
   const code = getErrorCode(error);
   return !!code && !isRetryableError(error) && code !== 'rate_limited' && code !== 'unauthorized';

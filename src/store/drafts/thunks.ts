@@ -13,8 +13,9 @@ import {
 } from '@/store/slices/drafts';
 import { selectUploads } from '@/store/slices/uploads';
 import type { AppThunk } from '@/store/types';
-import { listMediaIds, selectUnfinishedUploads } from '@/store/uploads/selectors';
+import { selectUnfinishedUploads } from '@/store/uploads/selectors';
 import { deleteUnusedUploads } from '@/store/uploads/thunks';
+import { listMediaIds } from '@/utils/pageContent';
 
 import { serializeDraft } from './conversion';
 import { pullDrafts } from './pull';

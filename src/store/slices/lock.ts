@@ -10,7 +10,7 @@ interface LockState {
 
 const initialState: LockState = { status: 'loading', settings: null };
 
-/** Not persisted: the thunks in lock/ keep it in step with secure storage. */
+/** Not persisted: the thunks in lock/ synchronize it with secure storage. */
 export const lockSlice = createSlice({
   name: 'lock',
   initialState,

@@ -10,7 +10,7 @@ import { registerUpload, sendRemainder } from './transfer';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-// These span a minute, twice the time for which a dead request can hold the server's lock.
+// These span a minute, twice the time for which a stalled request holds the server's lock.
 const MAX_ATTEMPTS_WITHOUT_PROGRESS = 7;
 const TRANSIENT_CODES: ErrorCode[] = [
   'rate_limited',

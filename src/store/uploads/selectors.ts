@@ -1,13 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { CardPage } from '@/store/api/generated';
 import { selectDrafts } from '@/store/slices/drafts';
 import { selectUploads } from '@/store/slices/uploads';
-
-export function listMediaIds(pages: CardPage[]): string[] {
-  const blocks = pages.flatMap((page) => page.blocks);
-  return [...new Set(blocks.flatMap((block) => block.mediaId ?? []))];
-}
+import { listMediaIds } from '@/utils/pageContent';
 
 export const selectUsedUploads = createSelector(
   [selectUploads, selectDrafts],

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 
 import type { Block, MediaPublic } from '@/store/api/generated';
+import { isBlockFilled } from '@/utils/pageContent';
 
-import { isBlockFilled, type PageMode } from '../cardContent';
+import type { PageMode } from '../cardContent';
 import { MediaBlock } from './MediaBlock';
 import { PromptBlock } from './PromptBlock';
 import { TextBlock } from './TextBlock';

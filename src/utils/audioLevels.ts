@@ -1,5 +1,3 @@
-import { resamplePeaks } from '@/components/card/Waveform';
-
 const WAVEFORM_PEAK_COUNT = 48;
 const SILENCE_DECIBELS = -55;
 
@@ -11,6 +9,15 @@ export function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
 /** Returns the last WAVEFORM_PEAK_COUNT of `levels`, padded at the start with silence. */
 export function getRecentLevels(levels: number[]): number[] {
   return [...Array<number>(WAVEFORM_PEAK_COUNT).fill(0), ...levels].slice(-WAVEFORM_PEAK_COUNT);
+}
+
+/** Returns `barCount` levels, each the maximum of its share of `peaks`. */
+export function resamplePeaks(peaks: readonly number[], barCount: number): number[] {
+  return Array.from({ length: barCount }, (_, index) => {
+    const start = Math.floor((index * peaks.length) / barCount);
+    const end = Math.max(start + 1, Math.floor(((index + 1) * peaks.length) / barCount));
+    return Math.max(0, ...peaks.slice(start, end));
+  });
 }
 
 /** Resamples `levels` to WAVEFORM_PEAK_COUNT peaks, scaled so that the highest is 100. */

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { getPaperFill } from '@/components/card/paper';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { findArtwork } from '@/templates/artwork';
+import { getArtworkId, type Template, TEMPLATE_PAGE_NAMES } from '@/templates/types';
 import { lightTheme, radii, spacing, ThemeContext } from '@/theme';
 import { formatCount } from '@/utils/text';
-
-import { findArtwork } from './artwork';
-import { getArtworkId, type Template, TEMPLATE_PAGE_NAMES } from './types';
 
 export const TILE_MARGIN = 6;
 

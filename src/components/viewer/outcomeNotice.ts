@@ -1,9 +1,10 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { DropSummary } from '@/store/api/generated';
 import type { Tint } from '@/theme';
+import { isCharity } from '@/utils/places';
 import { getCounterpartName } from '@/utils/recipients';
 
-export interface GiftOutcome {
+interface OutcomeNotice {
   icon: IconName;
   tint: Tint;
   title: string;
@@ -11,16 +12,16 @@ export interface GiftOutcome {
 }
 
 /** Returns what became of the money, or null while the gift is unused. */
-export function getGiftOutcome(drop: DropSummary): GiftOutcome | null {
+export function getOutcomeNotice(drop: DropSummary): OutcomeNotice | null {
   const isSender = drop.role === 'sender';
   const name = getCounterpartName(drop);
 
-  if (drop.status === 'redeemed' && drop.place?.category === 'charity') {
+  if (drop.status === 'redeemed' && isCharity(drop.place)) {
     return {
       icon: 'heart-outline',
       tint: 'tintGreen',
       title: isSender ? 'Donated in their name' : 'Donated in your name',
-      subtitle: `To ${drop.place.name}`,
+      subtitle: `To ${drop.place?.name}`,
     };
   }
   if (drop.status === 'redeemed') {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
+import { TEMPLATES } from '@/templates/catalog';
+import { type Occasion, OCCASIONS, type Template } from '@/templates/types';
 
 import { TemplateTile, TILE_MARGIN } from './TemplateTile';
-import { TEMPLATES } from './catalog';
-import { type Occasion, OCCASIONS, type Template } from './types';
 
 interface Props extends SheetControlProps {
   /** Called after `onClose`. */
