@@ -6,6 +6,7 @@ import { useStore } from 'react-redux';
 import { AppProviders } from '@/AppProviders';
 import { Navigation } from '@/navigation/Navigation';
 import { saveSession } from '@/session/sessionStorage';
+import { addDraft, selectDraft } from '@/store/slices/drafts';
 
 import { buildProfile, USER_ID } from './factories/profile';
 import { createFakeServices } from './fakeServices';
@@ -56,8 +57,29 @@ export function renderScreen(name: string, params?: object, options = {}) {
   return renderApp({ initialState: { routes }, ...options });
 }
 
+/** Renders the screen `name` for a Drop that the mock server returns. */
+export function renderDropScreen(name: string, drop) {
+  mockServer.setResponse(`GET /drops/${drop.id}`, drop);
+  return renderScreen(name, { dropId: drop.id });
+}
+
+/** Renders the compose step `name` for `draft`. */
+export async function renderDraftScreen(name: string, draft, { params = {}, ...options } = {}) {
+  const app = await renderScreen(
+    name,
+    { draftId: draft.id, ...params },
+    { actions: [addDraft(draft)], ...options },
+  );
+  return { ...app, getDraft: () => selectDraft(app.getStore().getState(), draft.id) };
+}
+
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Faster than a query by role, which computes the accessible name of every button. */
+export async function pressByLabel(label: string | RegExp) {
+  await fireEvent.press(await screen.findByLabelText(label));
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { addDraft, createDraft, selectDraft } from '@/store/slices/drafts';
+import { createDraft } from '@/store/slices/drafts';
 
-import { renderScreen } from './renderApp';
+import { renderDraftScreen } from './renderApp';
 
 /** A page with one text block for each of `texts`. A block's id is its text. */
 export function buildPage(id: string, ...texts: string[]) {
@@ -19,21 +19,11 @@ export function buildPages(pageCount: number) {
   );
 }
 
-export async function renderComposer(content = {}, { actions = [], ...options } = {}) {
-  const draft = createDraft(content);
-  const app = await renderScreen(
-    'Composer',
-    { draftId: draft.id },
-    { actions: [addDraft(draft), ...actions], ...options },
-  );
+export async function renderComposer(content = {}, options = {}) {
+  const app = await renderDraftScreen('Composer', createDraft(content), options);
   await screen.findByText('Make the card');
 
-  const getPages = () => selectDraft(app.getStore().getState(), draft.id).pages;
+  const getPages = () => app.getDraft().pages;
   const getTexts = () => getPages().map((page) => page.blocks.map((block) => block.text));
   return { ...app, getPages, getTexts };
-}
-
-/** Faster than a query by role, which computes the accessible name of every button. */
-export async function pressByLabel(label: string | RegExp) {
-  await fireEvent.press(await screen.findByLabelText(label));
 }

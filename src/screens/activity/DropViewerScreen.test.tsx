@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { buildReceivedDrop, buildSentDrop, DROP_ID } from '@test/factories/drops';
 import { mockServer } from '@test/mockServer';
 import { mountedPlayers } from '@test/mocks/mediaPlayer';
-import { advanceTime, pressButton, renderScreen } from '@test/renderApp';
+import { advanceTime, pressButton, renderDropScreen } from '@test/renderApp';
 
 const SEALED_DROP = buildReceivedDrop({ status: 'sent', openedAt: null, pages: [] });
 const MEDIA_KINDS = ['audio', 'video', 'photo'] as const;
@@ -18,8 +18,7 @@ const MEDIA_DROP = buildReceivedDrop({
 });
 
 function renderViewer(drop) {
-  mockServer.setResponse(`GET /drops/${DROP_ID}`, drop);
-  return renderScreen('DropViewer', { dropId: DROP_ID });
+  return renderDropScreen('DropViewer', drop);
 }
 
 async function playVoiceMessage() {

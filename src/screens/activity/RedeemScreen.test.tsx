@@ -5,7 +5,7 @@ import { buildReceivedDrop, DROP_ID } from '@test/factories/drops';
 import { buildPlace } from '@test/factories/places';
 import { buildProfile } from '@test/factories/profile';
 import { mockServer } from '@test/mockServer';
-import { pressButton, renderScreen, setNetworkConnected } from '@test/renderApp';
+import { pressButton, renderDropScreen, renderScreen, setNetworkConnected } from '@test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -13,8 +13,7 @@ const CHECK_IN_ROUTE = 'POST /drops/:id/check-in';
 const REDEEMED = { status: 'redeemed', redeemedAt: '2027-03-10T11:00:00Z' };
 
 async function renderRedeemScreen(fields = {}) {
-  mockServer.setResponse(`GET /drops/${DROP_ID}`, buildReceivedDrop(fields));
-  const { services } = await renderScreen('Redeem', { dropId: DROP_ID });
+  const { services } = await renderDropScreen('Redeem', buildReceivedDrop(fields));
   return services;
 }
 

@@ -4,7 +4,7 @@ import { buildReceivedDrop, buildSentDrop, DROP_ID } from '@test/factories/drops
 import { OTHER_USER_ID, USER_ID } from '@test/factories/profile';
 import { mockServer } from '@test/mockServer';
 import { getLatestSocket } from '@test/mocks/webSocket';
-import { fillField, pressButton, renderScreen, setNetworkConnected } from '@test/renderApp';
+import { fillField, pressButton, renderDropScreen, setNetworkConnected } from '@test/renderApp';
 
 const CREATE_REPLY = 'POST /drops/:id/replies';
 const LIST_REPLIES = 'GET /drops/:id/replies';
@@ -19,11 +19,6 @@ function buildReply(text, fields = {}) {
     createdAt: '2027-03-10T11:00:00Z',
     ...fields,
   };
-}
-
-function renderDropScreen(screenName, drop) {
-  mockServer.setResponse(`GET /drops/${DROP_ID}`, drop);
-  return renderScreen(screenName, { dropId: DROP_ID });
 }
 
 describe('Drop detail', () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlace } from '@test/factories/places';
-import { advanceTime, fillField } from '@test/renderApp';
-import { buildPage, buildPages, pressByLabel, renderComposer } from '@test/renderComposer';
+import { advanceTime, fillField, pressByLabel } from '@test/renderApp';
+import { buildPage, buildPages, renderComposer } from '@test/renderComposer';
 
 async function pressUndo() {
   await fireEvent.press(await screen.findByText('Undo'));

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { addDraft, createDraft, selectDraft } from '@/store/slices/drafts';
+import { createDraft } from '@/store/slices/drafts';
 import { buildPlace } from '@test/factories/places';
 import { createFakeServices } from '@test/fakeServices';
 import { mockServer } from '@test/mockServer';
@@ -9,7 +9,7 @@ import {
   advanceTime,
   fillField,
   pressButton,
-  renderScreen,
+  renderDraftScreen,
   setNetworkConnected,
 } from '@test/renderApp';
 
@@ -45,13 +45,9 @@ async function renderPlaceStep(services = createFakeServices()) {
   const draft = createDraft({
     recipient: { name: 'Maya Rossi', phone: '+12025550142', email: null },
   });
-  const { getStore } = await renderScreen(
-    'Place',
-    { draftId: draft.id },
-    { services, actions: [addDraft(draft)] },
-  );
+  const app = await renderDraftScreen('Place', draft, { services });
   await screen.findByText('Da Michele');
-  return { services, getDraft: () => selectDraft(getStore().getState(), draft.id) };
+  return app;
 }
 
 async function layOutMap() {
@@ -130,7 +126,7 @@ describe('map', () => {
     expect(services.maps.TileMap.mock.lastCall[0].camera.zoom).toBe(11);
   });
 
-  test('gives its room to the results while the keyboard is open', async () => {
+  test('is hidden while the keyboard is open', async () => {
     await jest.mocked(useKeyboardState).withImplementation(
       (select) => select({ isVisible: true }),
       async () => {

@@ -1,33 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
-import { addDraft, createDraft, selectDraft } from '@/store/slices/drafts';
+import { createDraft } from '@/store/slices/drafts';
 import { buildContact, buildPerson, buildRecentRecipient } from '@test/factories/contacts';
 import { createFakeServices } from '@test/fakeServices';
 import { mockServer } from '@test/mockServer';
-import { fillField, pressButton, renderScreen } from '@test/renderApp';
+import { fillField, pressButton, renderDraftScreen } from '@test/renderApp';
 
 const ADDRESS_LABEL = 'Name, phone or email';
 const MAYA = { name: 'Maya Rossi', phone: '+12025550142', email: null };
 const CHLOE = buildPerson('Chloé Martin', '(202) 555-0134', 'chloe@example.com');
 
-async function renderStep({ permission = 'granted', isLimited = false, people = [CHLOE] } = {}) {
+async function renderRecipientStep({
+  permission = 'granted',
+  isLimited = false,
+  people = [CHLOE],
+} = {}) {
   const services = createFakeServices();
   services.contacts.getPermission.mockResolvedValue(permission);
   services.contacts.readAddressBook.mockResolvedValue({ people, isLimited });
-  const draft = createDraft();
-  const options = { services, actions: [addDraft(draft)] };
-  const { getStore } = await renderScreen('Recipient', { draftId: draft.id }, options);
+  const { getDraft } = await renderDraftScreen('Recipient', createDraft(), { services });
 
   async function waitForRecipient() {
     await screen.findByText('Where to?');
-    return selectDraft(getStore().getState(), draft.id).recipient;
+    return getDraft().recipient;
   }
 
   return { services, waitForRecipient };
 }
 
 test('saves a typed number with its name', async () => {
-  const { waitForRecipient } = await renderStep();
+  const { waitForRecipient } = await renderRecipientStep();
 
   await fillField(ADDRESS_LABEL, '(202) 555-0142');
   await fillField('Their name (optional)', ' Maya Rossi ');
@@ -37,7 +39,7 @@ test('saves a typed number with its name', async () => {
 });
 
 test('names a typed address after the contact who has it', async () => {
-  const { waitForRecipient } = await renderStep();
+  const { waitForRecipient } = await renderRecipientStep();
   await screen.findByText('Chloé Martin');
 
   await fillField(ADDRESS_LABEL, 'Chloe@Example.com');
@@ -47,7 +49,7 @@ test('names a typed address after the contact who has it', async () => {
 });
 
 test('refuses the number of the user', async () => {
-  await renderStep();
+  await renderRecipientStep();
 
   await fillField(ADDRESS_LABEL, '202 555 0101');
 
@@ -56,7 +58,7 @@ test('refuses the number of the user', async () => {
 });
 
 test('explains an incomplete number', async () => {
-  await renderStep();
+  await renderRecipientStep();
 
   await fillField(ADDRESS_LABEL, '555-0199');
   await pressButton('Continue');
@@ -66,7 +68,7 @@ test('explains an incomplete number', async () => {
 
 test('chooses a recent recipient', async () => {
   mockServer.setItems('GET /contacts/recent', [buildRecentRecipient()]);
-  const { waitForRecipient } = await renderStep();
+  const { waitForRecipient } = await renderRecipientStep();
 
   await pressButton('Recent: Maya Rossi');
 
@@ -74,7 +76,7 @@ test('chooses a recent recipient', async () => {
 });
 
 test('offers a choice among the addresses of a contact', async () => {
-  const { waitForRecipient } = await renderStep();
+  const { waitForRecipient } = await renderRecipientStep();
 
   await pressButton('Chloé Martin, 1 number · 1 email');
   await pressButton(/chloe@example.com/);
@@ -84,7 +86,7 @@ test('offers a choice among the addresses of a contact', async () => {
 
 test('shows a saved contact and its entry on the device as one row', async () => {
   mockServer.setItems('GET /contacts', [buildContact({ birthday: { month: 3, day: 12 } })]);
-  await renderStep({ people: [CHLOE, buildPerson('Asha Patel', '202-555-0118')] });
+  await renderRecipientStep({ people: [CHLOE, buildPerson('Asha Patel', '202-555-0118')] });
   await screen.findByText('Chloé Martin');
   await screen.findByText('Birthday Fri');
 
@@ -92,7 +94,7 @@ test('shows a saved contact and its entry on the device as one row', async () =>
 });
 
 test('requests the permission only on a tap', async () => {
-  const { services } = await renderStep({ permission: 'undetermined' });
+  const { services } = await renderRecipientStep({ permission: 'undetermined' });
   await screen.findByText('Pick from your contacts');
   expect(services.contacts.requestPermission).not.toHaveBeenCalled();
 
@@ -102,7 +104,7 @@ test('requests the permission only on a tap', async () => {
 });
 
 test('links to Settings when the permission is denied', async () => {
-  const { services } = await renderStep({ permission: 'denied' });
+  const { services } = await renderRecipientStep({ permission: 'denied' });
 
   await pressButton(/Contacts are off/);
 
@@ -110,7 +112,7 @@ test('links to Settings when the permission is denied', async () => {
 });
 
 test('lists the contacts that the user adds to limited access', async () => {
-  const { services } = await renderStep({ isLimited: true, people: [] });
+  const { services } = await renderRecipientStep({ isLimited: true, people: [] });
   await screen.findByText('Share more contacts');
   services.contacts.readAddressBook.mockResolvedValue({ people: [CHLOE], isLimited: true });
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addDraft, createDraft, updateDraft } from '@/store/slices/drafts';
+import { createDraft, updateDraft } from '@/store/slices/drafts';
 import { enqueueUpload } from '@/store/uploads/thunks';
 import { buildDraftContent, buildDraftPage, LOCAL_PHOTO } from '@test/factories/draftContent';
 import { buildWallet } from '@test/factories/wallet';
@@ -10,7 +10,7 @@ import {
   advanceTime,
   fillField,
   pressButton,
-  renderScreen,
+  renderDraftScreen,
   setNetworkConnected,
 } from '@test/renderApp';
 
@@ -18,11 +18,7 @@ let server: ReturnType<typeof mockDraftRoutes>;
 
 async function renderReview(fields = {}) {
   const draft = { ...createDraft(buildDraftContent(fields)), isEdited: true };
-  const { getStore } = await renderScreen(
-    'Review',
-    { draftId: draft.id },
-    { actions: [addDraft(draft)] },
-  );
+  const { getStore } = await renderDraftScreen('Review', draft);
   await screen.findByText('Ready to send?');
   await advanceTime(100);
   return { draftId: draft.id, dispatch: getStore().dispatch };

@@ -5,8 +5,8 @@ import { selectUsedUploads } from '@/store/uploads/selectors';
 import { PHOTO, VIDEO } from '@test/fakeCapture';
 import { createFakePermission, createFakeServices } from '@test/fakeServices';
 import { mockServer } from '@test/mockServer';
-import { advanceTime, pressButton } from '@test/renderApp';
-import { pressByLabel, renderComposer } from '@test/renderComposer';
+import { advanceTime, pressButton, pressByLabel } from '@test/renderApp';
+import { renderComposer } from '@test/renderComposer';
 
 function listCardMedia({ getStore }) {
   return selectUsedUploads(getStore().getState());

@@ -7,8 +7,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FAKE_FILE_BYTES } from '@test/fakeFiles';
 import { createFakeServices } from '@test/fakeServices';
 import { mockServer } from '@test/mockServer';
-import { advanceTime, fillField, pressButton } from '@test/renderApp';
-import { buildPages, pressByLabel, renderComposer } from '@test/renderComposer';
+import { advanceTime, fillField, pressButton, pressByLabel } from '@test/renderApp';
+import { buildPages, renderComposer } from '@test/renderComposer';
 
 // Each call of these spies is one render of the component.
 jest.mock('@/components/ui/Text', () => ({
