@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -44,7 +44,7 @@ export function AddressSheet({ person, onChoose, ...sheetProps }: Props): ReactN
               title={formatAddress(value)}
               subtitle={joinDetails(label && formatLabel(label), channel.label)}
               maxLineCount={0}
-              trailing={<Icon name="chevron-forward" size={20} />}
+              trailing={<Chevron />}
               onPress={() => chooseAddress(value)}
             />
           );

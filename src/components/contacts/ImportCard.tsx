@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -47,7 +47,7 @@ export function ImportCard({ contacts, onImport }: Props): ReactNode {
           leading={<IconTile icon="cloud-upload-outline" tint="tintBlue" tiltDegrees={-3} />}
           title={importedData ? 'Import again' : 'Import from your phone'}
           subtitle="Add new people and birthdays"
-          trailing={<Icon name="chevron-forward" size={20} />}
+          trailing={<Chevron />}
           onPress={onImport}
         />
         {importedData !== '' && (
@@ -55,7 +55,7 @@ export function ImportCard({ contacts, onImport }: Props): ReactNode {
             leading={<IconTile icon="arrow-undo-outline" tint="tintYellow" tiltDegrees={3} />}
             title="Undo import"
             subtitle={`Remove ${importedData}`}
-            trailing={<Icon name="chevron-forward" size={20} />}
+            trailing={<Chevron />}
             onPress={undoSheet.open}
           />
         )}

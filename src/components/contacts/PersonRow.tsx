@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Person } from '@/services/contacts';
@@ -46,13 +46,7 @@ export function PersonRow({ person, onPress }: Props): ReactNode {
       title={title}
       subtitle={subtitle}
       aria-label={[title, subtitle, birthdayLabel].filter(Boolean).join(', ')}
-      trailing={
-        birthdayLabel ? (
-          <BirthdayBadge label={birthdayLabel} />
-        ) : (
-          hasChoice && <Icon name="chevron-forward" size={20} />
-        )
-      }
+      trailing={birthdayLabel ? <BirthdayBadge label={birthdayLabel} /> : hasChoice && <Chevron />}
       onPress={onPress}
     />
   );

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Chevron } from '@/components/ui/Chevron';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -114,7 +114,7 @@ function DeliveryTimeForm({
           leading={<IconTile icon="earth-outline" tint="tintGreen" />}
           title="Time zone"
           subtitle={formatTimeZone(timeZone)}
-          trailing={<Icon name="chevron-forward" size={20} />}
+          trailing={<Chevron />}
           onPress={timeZoneSheet.open}
         />
       </ListCard>

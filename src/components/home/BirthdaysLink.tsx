@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { UpcomingBirthday } from '@/components/birthdays/upcomingBirthdays';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,7 +23,7 @@ export function BirthdaysLink({ next }: { next: UpcomingBirthday | undefined }):
             ? `Next on ${formatDay(next.date)}: ${getRecipientShortName(next)}`
             : 'Never miss one again.'
         }
-        trailing={<Icon name="chevron-forward" size={20} />}
+        trailing={<Chevron />}
         onPress={() => navigation.navigate('Birthdays')}
       />
     </ListCard>

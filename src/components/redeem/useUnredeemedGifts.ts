@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { QueryStatus } from '@/components/ui/QueryFallback';
 import { useListDropPagesInfiniteQuery } from '@/store/api/drops';
 import type { DropSummary } from '@/store/api/generated';
+import { listPageItems } from '@/store/api/pagination';
 
 import { type Gift, isGift } from './gift';
 
@@ -23,5 +24,5 @@ export function useUnredeemedGifts(): UnredeemedGifts {
     }
   }, [shouldFetchNextPage, fetchNextPage, query.data]);
 
-  return { gifts: query.data?.pages.flatMap((page) => page.items).filter(isGift), query };
+  return { gifts: query.data && listPageItems(query.data.pages).filter(isGift), query };
 }

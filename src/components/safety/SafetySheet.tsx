@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { useSheet } from '@/hooks/useSheet';
 import type { DropSummary } from '@/store/api/generated';
+import { listPageItems } from '@/store/api/pagination';
 import { useBlockPersonMutation, useListBlockedPeoplePagesInfiniteQuery } from '@/store/api/safety';
 import { getCounterpartName } from '@/utils/recipients';
 
@@ -30,9 +31,9 @@ export function SafetySheet({ drop, replyId, isOpen, onClose }: Props): ReactNod
 
   const name = getCounterpartName(drop);
   const counterpartId = drop.role === 'sender' ? drop.recipientUserId : drop.senderId;
-  const blockedPerson = blocksQuery.data?.pages
-    .flatMap((page) => page.items)
-    .find((person) => person.userId === counterpartId);
+  const blockedPerson = listPageItems(blocksQuery.data?.pages).find(
+    (person) => person.userId === counterpartId,
+  );
   const dropReportTitle = drop.role === 'sender' ? `Report ${name}` : 'Report this Drop';
   const reportTitle = replyId ? 'Report this reply' : dropReportTitle;
 

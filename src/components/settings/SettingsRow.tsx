@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
+import { type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { Tint } from '@/theme';
@@ -15,7 +16,7 @@ export function SettingsRow({ icon, tint, ...rowProps }: Props): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon={icon} tint={tint} />}
-      trailing={rowProps.onPress && <Icon name="chevron-forward" size={20} />}
+      trailing={rowProps.onPress && <Chevron />}
       maxLineCount={0}
       {...rowProps}
     />

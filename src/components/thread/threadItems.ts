@@ -1,5 +1,5 @@
 import type { ReplyPublic } from '@/store/api/generated';
-import type { ItemList } from '@/store/api/pagination';
+import { listPageItems, type ItemList } from '@/store/api/pagination';
 import type { PendingReply } from '@/store/slices/replies';
 
 export type ThreadItem = ReplyPublic | PendingReply;
@@ -13,7 +13,7 @@ export function listThreadItems(
   pages: ItemList<ReplyPublic>[],
   pendingReplies: PendingReply[],
 ): ThreadItem[] {
-  const storedReplies = pages.flatMap((page) => page.items).reverse();
+  const storedReplies = listPageItems(pages).reverse();
   const storedIds = new Set(storedReplies.map((reply) => reply.id));
   return [...storedReplies, ...pendingReplies.filter((reply) => !storedIds.has(reply.id))];
 }

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Tint } from '@/theme';
 
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import { type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -19,7 +20,7 @@ export function Notice({ icon, tint = 'tintYellow', ...rowProps }: Props): React
     <Card tint={tint} aria-live="polite" style={styles.card}>
       <ListRow
         leading={<IconTile icon={icon} />}
-        trailing={rowProps.onPress && <Icon name="chevron-forward" size={20} />}
+        trailing={rowProps.onPress && <Chevron />}
         maxLineCount={0}
         {...rowProps}
       />

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import type { ItemList } from '@/store/api/pagination';
+import { listPageItems, type ItemList } from '@/store/api/pagination';
 import { SCREEN_MARGIN, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
@@ -35,7 +35,7 @@ export function PagedList<Item extends { id: string }>({
   const { colors } = useTheme();
   const refreshProps = usePullToRefresh(query.refetch);
   const pages = query.currentData?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = useMemo(() => listPageItems(pages), [pages]);
 
   function loadNextPage(): void {
     if (query.hasNextPage) {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
+import { type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -71,11 +72,7 @@ export function MethodPicker({
             leading={<IconTile icon="add" style={{ borderStyle: 'dashed' }} />}
             title="Link a US bank"
             trailing={
-              bankLinking.isRunning ? (
-                <ActivityIndicator color={colors.brand} />
-              ) : (
-                <Icon name="chevron-forward" size={20} />
-              )
+              bankLinking.isRunning ? <ActivityIndicator color={colors.brand} /> : <Chevron />
             }
             onPress={bankLinking.run}
           />

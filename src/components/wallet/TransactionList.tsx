@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSheet } from '@/hooks/useSheet';
 import type { TransactionType } from '@/store/api/generated';
+import { listPageItems } from '@/store/api/pagination';
 import { useListTransactionPagesInfiniteQuery } from '@/store/api/wallet';
 import { spacing } from '@/theme';
 import { formatMonth } from '@/utils/dates';
@@ -42,9 +43,9 @@ export function TransactionList({ header, onRefresh }: Props): ReactNode {
   const [selectedId, setSelectedId] = useState<string>();
   const query = useListTransactionPagesInfiniteQuery({ type: types, month });
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh()]));
-  const selectedTransaction = query.currentData?.pages
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === selectedId);
+  const selectedTransaction = listPageItems(query.currentData?.pages).find(
+    ({ id }) => id === selectedId,
+  );
   const monthLabel = month ? formatMonth(month, 'MMM yyyy') : 'All months';
 
   function showDetail(transactionId: string): void {

@@ -1,4 +1,3 @@
-import type { FetchArgs, FetchBaseQueryError, QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { CountryCode } from 'libphonenumber-js';
 
 import type { AddressBook } from '@/services/contacts';
@@ -7,30 +6,9 @@ import { normalizePeople } from '@/utils/addressBook';
 
 import { type Birthday, type ContactPublic, generatedApi } from './generated';
 import { KEEP_CACHED } from './offlineCache';
-import type { Cursor, ItemList } from './pagination';
+import { fetchAllPages } from './pagination';
 
 export type BirthdayContact = ContactPublic & { birthday: Birthday };
-
-type Result<Data> = QueryReturnValue<Data, FetchBaseQueryError, object>;
-
-/** Contacts are searched and sorted on the phone, so a partial list is of no use. */
-async function fetchAllPages<Item>(
-  url: string,
-  sendRequest: (request: FetchArgs) => Result<unknown> | PromiseLike<Result<unknown>>,
-): Promise<Result<Item[]>> {
-  let items: Item[] = [];
-  let cursor: Cursor = null;
-  do {
-    const { data, error } = await sendRequest({ url, params: { cursor } });
-    if (error) {
-      return { error };
-    }
-    const page = data as ItemList<Item>;
-    items = items.concat(page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return { data: items };
-}
 
 export const contactsApi = generatedApi
   .enhanceEndpoints({
@@ -43,13 +21,14 @@ export const contactsApi = generatedApi
   .injectEndpoints({
     endpoints: (build) => ({
       listAllContacts: build.query<ContactPublic[], void>({
-        queryFn: (_arg, _api, _options, baseQuery) => fetchAllPages('/contacts', baseQuery),
+        queryFn: (_arg, _api, _options, baseQuery) =>
+          fetchAllPages({ url: '/contacts' }, baseQuery),
         providesTags: ['contacts'],
         ...KEEP_CACHED,
       }),
       listAllBirthdays: build.query<BirthdayContact[], void>({
         queryFn: (_arg, _api, _options, baseQuery) =>
-          fetchAllPages('/contacts/birthdays', baseQuery),
+          fetchAllPages({ url: '/contacts/birthdays' }, baseQuery),
         providesTags: ['contacts'],
         ...KEEP_CACHED,
       }),

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 
 import { draftsApi } from '@/store/api/drafts';
 import type { DropDetail, DropSummary } from '@/store/api/generated';
-import type { Cursor } from '@/store/api/pagination';
 import { evictDraft, selectDraft, selectSyncRecords, setSyncedDraft } from '@/store/slices/drafts';
 import type { AppThunk, RootState } from '@/store/types';
 
@@ -50,20 +49,14 @@ export function adoptDraft(drop: DropDetail): AppThunk<string> {
   };
 }
 
-function listServerDrafts(cursor: Cursor = null): AppThunk<Promise<DropSummary[]>> {
-  return async (dispatch) => {
-    const request = draftsApi.endpoints.listDrafts.initiate(cursor, { subscribe: false });
-    const { items, nextCursor } = await dispatch(request).unwrap();
-    return nextCursor ? [...items, ...(await dispatch(listServerDrafts(nextCursor)))] : items;
-  };
-}
-
 /** Adopts the drafts that are new or changed on the server, and evicts those that left it. */
 export function pullDrafts(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // Read first, because the list may predate a draft that is adopted during the request.
     const records = selectSyncRecords(getState());
-    const summaries = await dispatch(listServerDrafts());
+    const summaries = await dispatch(
+      draftsApi.endpoints.listAllDrafts.initiate(undefined, { subscribe: false }),
+    ).unwrap();
 
     for (const [draftId, { dropId }] of Object.entries(records)) {
       const isListed = summaries.some((summary) => summary.id === dropId);
