@@ -64,7 +64,7 @@ export function Button({
       onPress={handlePress}
       style={[styles.button, styles[size], styles[variant], style]}
     >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={size === 'small' ? 18 : 20} color={color} />}
       <Text
         variant={size === 'small' ? 'label' : 'heading'}

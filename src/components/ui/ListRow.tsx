@@ -65,19 +65,28 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
+// With large text, `action` and `trailing` wrap below the title instead of squeezing it.
+const WRAPPING_ROW = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+} as const;
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { ...WRAPPING_ROW, columnGap: spacing.sm },
   content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    ...WRAPPING_ROW,
+    flexGrow: 1,
+    flexBasis: '52%',
+    columnGap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: '38%', minWidth: 0 },
+  action: { paddingVertical: spacing.sm },
 });
