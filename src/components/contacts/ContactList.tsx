@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { List } from '@/components/ui/List';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -26,7 +26,7 @@ export function ContactList<Item extends { id: string }>({
   footer,
 }: Props<Item>): ReactNode {
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

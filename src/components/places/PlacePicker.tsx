@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
@@ -114,7 +115,7 @@ export function PlacePicker({
       footer={!isKeyboardVisible && chooseButton}
     >
       {areControlsFixed && <View style={styles.margins}>{controls}</View>}
-      <FlashList
+      <List
         ref={listRef}
         data={places}
         keyExtractor={(place) => place.id}

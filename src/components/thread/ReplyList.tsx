@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/session/ProfileContext';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -74,7 +75,7 @@ export function ReplyList({
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { listPageItems, type ItemList } from '@/store/api/pagination';
 import { SCREEN_MARGIN, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
+import { List } from './List';
 import { QueryFallback, type QueryStatus } from './QueryFallback';
 
 interface PagedQuery<Item> extends QueryStatus {
@@ -44,7 +45,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <>{renderItem(item, index, items.length)}</>}

@@ -1,9 +1,11 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
+
+import { List } from './List';
 
 /** A FlashList for a Sheet with `layout="list"`. */
 export function SheetList<Item>(props: FlashListProps<Item>): ReactNode {
@@ -11,7 +13,7 @@ export function SheetList<Item>(props: FlashListProps<Item>): ReactNode {
   const renderScrollComponent = useBottomSheetScrollableCreator();
 
   return (
-    <FlashList
+    <List
       renderScrollComponent={renderScrollComponent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { List } from '@/components/ui/List';
 import { ListCardItem } from '@/components/ui/ListCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -99,7 +100,7 @@ export function GiftMapScreen({ navigation }: ScreenProps<'GiftMap'>): ReactNode
           />
         )}
       </View>
-      <FlashList
+      <List
         ref={listRef}
         data={sortedGifts}
         keyExtractor={(gift) => gift.id}
