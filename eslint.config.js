@@ -46,6 +46,11 @@ module.exports = defineConfig([
           paths: [
             { name: 'date-fns', message: 'Import date-fns/<function> to keep the bundle small.' },
             { name: '@expo/vector-icons', message: 'Use components/ui/Icon.' },
+            {
+              name: '@reduxjs/toolkit/query',
+              message:
+                'Import @reduxjs/toolkit/query/react: Metro bundles a second copy for this path.',
+            },
             { name: 'zod', message: 'Import zod/mini to keep the bundle small.' },
           ],
         },

@@ -1,5 +1,5 @@
 import { type UnknownAction, weakMapMemoize } from '@reduxjs/toolkit';
-import { type InfiniteData, QueryStatus } from '@reduxjs/toolkit/query';
+import { type InfiniteData, QueryStatus } from '@reduxjs/toolkit/query/react';
 import { createTransform } from 'redux-persist';
 
 import { emptyApi } from './base';

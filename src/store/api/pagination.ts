@@ -1,4 +1,8 @@
-import type { FetchArgs, FetchBaseQueryError, QueryReturnValue } from '@reduxjs/toolkit/query';
+import type {
+  FetchArgs,
+  FetchBaseQueryError,
+  QueryReturnValue,
+} from '@reduxjs/toolkit/query/react';
 
 export interface ItemList<Item> {
   items: Item[];

@@ -1,4 +1,4 @@
-import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
+import type { FetchBaseQueryError } from '@reduxjs/toolkit/query/react';
 
 import type { FileUploadResponse } from '@/services/files';
 import type { UploadStatus } from '@/store/api/generated';
