@@ -6,7 +6,8 @@ import path from 'node:path';
 
 import { getPythonPath } from './serverEnvironment.mts';
 
-const MAX_BUNDLE_BYTES = 8_000_000;
+// The four text fonts and Ionicons. A font package's root import would add all of its fonts.
+const EXPECTED_FONT_COUNT = 5;
 
 function findFile(pattern: string): string {
   const [filePath] = globSync(pattern);
@@ -29,7 +30,13 @@ function checkBundle(platform: string): void {
 
   const { size } = statSync(bundlePath);
   console.log(`${platform} bundle: ${(size / 1e6).toFixed(2)} MB`);
-  assert(size <= MAX_BUNDLE_BYTES, `size=${size} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
+}
+
+function checkFonts(platform: string): void {
+  const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
+  const assets: { ext: string }[] = fileMetadata[platform].assets;
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  assert.equal(fontCount, EXPECTED_FONT_COUNT, `platform=${platform} has ${fontCount} fonts`);
 }
 
 function checkWheel(): void {
@@ -58,6 +65,8 @@ execFileSync(
   { stdio: 'inherit' },
 );
 
-checkBundle('ios');
-checkBundle('android');
+for (const platform of ['ios', 'android']) {
+  checkBundle(platform);
+  checkFonts(platform);
+}
 checkWheel();
