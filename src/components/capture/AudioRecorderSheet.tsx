@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -37,6 +38,8 @@ function AudioRecorder({ confirmLabel = 'Use recording', ...sheetProps }: Props)
   const { state, start, stop } = useAudioRecording();
   const submission = useCaptureSubmission(sheetProps);
   const isRecording = state.phase === 'recording';
+  // The screen's auto-lock would end a recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useUnsavedWork(isRecording || state.phase === 'recorded');
 
   async function requestRecording(): Promise<void> {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,8 @@ export function CameraCapture({ kind, onCapture }: Props): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string>();
   const countdown = useCountdown(0);
   const isRecording = isVideo && isCapturing;
+  // The screen's auto-lock would end a recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useUnsavedWork(isRecording);
 
   async function captureMedia(): Promise<void> {
