@@ -14,8 +14,8 @@ export interface PageContentProps<PageBlock extends Block> extends PropsWithChil
   /** The Drop's `media`. A draft whose media was added on this device does not need it. */
   media?: readonly MediaPublic[];
   mode?: PageMode;
-  /** Wraps or replaces a block's `content`, for example with selection or an upload's progress. */
-  renderBlock?: (block: PageBlock, content: ReactNode, index: number) => ReactNode;
+  /** Replaces the default CardBlock. */
+  renderBlock?: (block: PageBlock) => ReactNode;
 }
 
 /** A page's artwork and blocks, followed by `children`, in the light theme. */
@@ -23,7 +23,7 @@ export function PageContent<PageBlock extends Block>({
   page,
   media,
   mode = 'view',
-  renderBlock = (_, content) => content,
+  renderBlock,
   children,
 }: PageContentProps<PageBlock>): ReactNode {
   const artwork = findArtwork(page.artworkId);
@@ -33,11 +33,17 @@ export function PageContent<PageBlock extends Block>({
     <ThemeContext value={lightTheme}>
       {artwork?.header}
       <View style={[styles.blocks, artwork && styles.blocksBetweenArtwork]}>
-        {blocks.map((block, index) => {
-          const blockMedia = media?.find(({ id }) => id === block.mediaId);
-          const content = <CardBlock block={block} media={blockMedia} mode={mode} />;
-          return <Fragment key={block.id ?? index}>{renderBlock(block, content, index)}</Fragment>;
-        })}
+        {blocks.map((block, index) => (
+          <Fragment key={block.id ?? index}>
+            {renderBlock?.(block) ?? (
+              <CardBlock
+                block={block}
+                media={media?.find(({ id }) => id === block.mediaId)}
+                mode={mode}
+              />
+            )}
+          </Fragment>
+        ))}
         {children}
       </View>
       {artwork?.footer}

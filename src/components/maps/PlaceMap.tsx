@@ -5,11 +5,12 @@ import type { PlacePublic } from '@/store/api/generated';
 import { PinMap } from './PinMap';
 import { buildPlacePin } from './markers';
 
+const MAP_HEIGHT = 120;
+
 interface Props {
   place: PlacePublic;
-  height?: number;
 }
 
-export function PlaceMap({ place, height = 120 }: Props): ReactNode {
-  return <PinMap pins={[buildPlacePin(place, true)]} targets={[place]} height={height} />;
+export function PlaceMap({ place }: Props): ReactNode {
+  return <PinMap pins={[buildPlacePin(place, true)]} targets={[place]} height={MAP_HEIGHT} />;
 }
