@@ -52,7 +52,7 @@ export function Header({
       )}
       <View style={styles.text}>
         {overline ? (
-          <Text variant="overline" numberOfLines={1}>
+          <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {overline}
           </Text>
         ) : null}

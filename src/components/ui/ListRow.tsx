@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   content: {
     ...WRAPPING_ROW,
     flexGrow: 1,
-    flexBasis: '52%',
+    flexBasis: '48%',
     columnGap: spacing.md,
     paddingVertical: spacing.md,
   },

@@ -41,7 +41,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-      {backdrop}
+      {backdrop && <View style={styles.backdrop}>{backdrop}</View>}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={styles.header}>{header}</View>}
         {layout === 'scroll' ? (
@@ -64,6 +64,7 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
   fill: { flex: 1 },
   header: {
     gap: spacing.md,

@@ -22,5 +22,5 @@ export function KeyValueRow({ label, value }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
-  value: { flex: 1 },
+  value: { minWidth: 0, flex: 1 },
 });
