@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/theme';
 
+const TAPE_WIDTH = 68;
+
 /** A strip of tape, centred on the top edge of its parent. */
 export function Tape(): ReactNode {
   return <View style={useStyles().tape} />;
@@ -13,8 +15,9 @@ const useStyles = createStyles(({ colors, outline }) => ({
     ...outline,
     position: 'absolute',
     top: -11,
-    alignSelf: 'center',
-    width: 68,
+    left: '50%',
+    marginLeft: -TAPE_WIDTH / 2,
+    width: TAPE_WIDTH,
     height: 20,
     backgroundColor: colors.tintViolet,
     transform: [{ rotate: '3deg' }],
