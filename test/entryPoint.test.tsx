@@ -9,6 +9,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async () => {},
 }));
 // These throw on import without their native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-contacts', () => ({ ContactField: {} }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-maps', () => ({}));
