@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import { type PersistConfig, persistReducer } from 'redux-persist';
+
+import { chunkedStorage } from './chunkedStorage';
 
 /**
  * Stores the state of `reducer` under `key`. When a released state's shape changes, pass the next
@@ -12,6 +13,6 @@ export function persistSlice<State>(
   options?: Partial<PersistConfig<State>>,
 ): Reducer<State> {
   // With a timeout, a slow read would be replaced by the initial state and then overwritten.
-  const config = { key, storage: AsyncStorage, version: 1, timeout: 0, ...options };
+  const config = { key, storage: chunkedStorage, version: 1, timeout: 0, ...options };
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }

@@ -5,8 +5,8 @@ import { createTransform } from 'redux-persist';
 import { emptyApi } from './base';
 
 /**
- * The endpoints whose responses survive a restart. Each also spreads `KEEP_CACHED`. They share one
- * AsyncStorage row, and Android cannot read a row of more than 2 MiB.
+ * The endpoints whose responses survive a restart. Each also spreads `KEEP_CACHED`. The limits
+ * leave most of Android's 6 MB of AsyncStorage to drafts.
  */
 const MAX_BYTES_BY_OFFLINE_ENDPOINT = {
   getProfile: 10_000,
