@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Multiplied by the font scale, so with large text `action` and `trailing` wrap below the title.
+const MIN_TEXT_WIDTH = 88;
 
 export interface ListRowProps {
   title: string;
@@ -32,10 +35,13 @@ export function ListRow({
   maxLineCount = 2,
   'aria-label': accessibleLabel,
 }: ListRowProps): ReactNode {
+  const reservedWidth = {
+    flexBasis: MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, 2),
+  };
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, Boolean(trailing) && reservedWidth]}>
         <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Text>
@@ -56,12 +62,12 @@ export function ListRow({
           aria-label={accessibleLabel}
           aria-selected={isSelected}
           onPress={onPress}
-          style={styles.content}
+          style={[styles.content, reservedWidth]}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibleLabel} style={styles.content}>
+        <View accessible aria-label={accessibleLabel} style={[styles.content, reservedWidth]}>
           {content}
         </View>
       )}
@@ -70,7 +76,6 @@ export function ListRow({
   );
 }
 
-// With large text, `action` and `trailing` wrap below the title instead of squeezing it.
 const WRAPPING_ROW = {
   flexDirection: 'row',
   flexWrap: 'wrap',
@@ -83,10 +88,10 @@ const styles = StyleSheet.create({
   content: {
     ...WRAPPING_ROW,
     flexGrow: 1,
-    flexBasis: '48%',
+
     columnGap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexBasis: '38%', minWidth: 0 },
+  text: { flexGrow: 1, flexBasis: 0 },
   action: { paddingVertical: spacing.sm },
 });
