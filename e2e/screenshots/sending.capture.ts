@@ -83,6 +83,7 @@ test('scheduling', async ({ openApp }) => {
   await tapButton(page, /^Time zone/);
   await captureScreen(page, 'sending/delivery-zone');
   await chooseCity(page, 'Berlin', 'Germany');
+  await page.getByRole('dialog', { name: 'Where will they be?' }).waitFor({ state: 'detached' });
   await fillDeliveryTime(page, '2020-01-01', '09:00');
   await captureScreen(page, 'sending/delivery-passed');
   await fillDeliveryTime(page, getNextSpringTransition(), '02:30');
